@@ -1,0 +1,13 @@
+/** A value, or the reason why the input does not give one. */
+export type Result<Value, Problem> =
+  | { ok: true; value: Value }
+  | { ok: false; problem: Problem };
+
+export const accept = <Value>(value: Value): Result<Value, never> => ({
+  ok: true,
+  value,
+});
+
+export const refuse = <const Problem>(
+  problem: Problem,
+): Result<never, Problem> => ({ ok: false, problem });
