@@ -1,0 +1,15 @@
+/** The part of AsyncStorage that the store uses. Each call is all or nothing. */
+export interface KeyValueBackend {
+  getAllKeys(): Promise<string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Text files outside the database. An interrupted write can truncate one. */
+export interface RecoveryFolder {
+  list(): Promise<string[]>;
+  read(name: string): Promise<string>;
+  write(name: string, text: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
