@@ -1,0 +1,40 @@
+import { escapeRegExp } from 'es-toolkit/string';
+import { tidyName } from '../../domain/names';
+import { plainDigits } from '../../domain/numbers';
+
+/** Where something stands in a text. `end` is one past its last character. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** No tag or till roll holds a longer line. It bounds every pattern's work. */
+const LONGEST_LINE = 160;
+
+/** For use inside a character class. `\b` knows no accents. */
+export const LATIN = 'A-Za-zÀ-ÖØ-öø-ž';
+export const THAI = 'ก-ฺเ-๎';
+
+/** A line as the readers expect it: Arabic digits, single spaces, plain dashes. */
+export const cleanLine = (text: string): string =>
+  tidyName(plainDigits(text.slice(0, LONGEST_LINE))).replace(/[‐-―−]/g, '-');
+
+/** The source of a pattern that matches the longest of `words` that it can. */
+export const anyOf = (words: readonly string[]): string =>
+  `(?:${[...words]
+    .sort((a, b) => b.length - a.length)
+    .map(escapeRegExp)
+    .join('|')})`;
+
+export const spanOf = (match: RegExpExecArray): Span => ({
+  start: match.index,
+  end: match.index + match[0].length,
+});
+
+/** Writes spaces over `spans`, so that the rest keeps its place. */
+export const blankOut = (text: string, spans: readonly Span[]): string =>
+  spans.reduce(
+    (rest, { start, end }) =>
+      rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end),
+    text,
+  );
