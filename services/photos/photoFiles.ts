@@ -1,0 +1,41 @@
+import { Images } from 'react-native-nitro-image';
+import type { Photo, PhotoFiles } from '../../types/photos';
+import { FOLDERS } from '../files/folders';
+import { cropRegion } from './cropRegion';
+import { cropped, resized, savePhoto, uriIn } from './savePhoto';
+import { shrinkToPixels } from './shrinkToPixels';
+
+/** Enough to read a tag on a phone's screen. Thousands of these are kept. */
+const PIXELS_TO_KEEP = 900 * 600;
+
+const { scratch, photos: kept } = FOLDERS;
+
+const load = (photo: Photo) => Images.loadFromFileAsync(photo.uri);
+const nameOf = ({ uri }: Photo) => uri.slice(uri.lastIndexOf('/') + 1);
+
+export const photoFiles: PhotoFiles = {
+  async crop(photo, box) {
+    const { region, quarterTurns } = cropRegion(box, photo);
+    return savePhoto(scratch, await load(photo), [
+      image => cropped(image, region),
+      image => image.rotateAsync(quarterTurns * 90),
+    ]);
+  },
+
+  discard: photo => scratch.remove(nameOf(photo)),
+
+  async clearScratch() {
+    await Promise.all((await scratch.list()).map(scratch.remove));
+  },
+
+  async keep(photo) {
+    const copy = await savePhoto(kept, await load(photo), [
+      image => resized(image, shrinkToPixels(image, PIXELS_TO_KEEP)),
+    ]);
+    return nameOf(copy);
+  },
+
+  locate: async name => ((await kept.has(name)) ? uriIn(kept, name) : null),
+  listKept: kept.list,
+  remove: kept.remove,
+};
