@@ -1,5 +1,6 @@
 import { decimalsOf } from '../../domain/currencies';
 import { readPrice } from '../../domain/money';
+import { unscaleDecimal } from '../../domain/numbers';
 import type { CurrencyCode } from '../../types/records';
 import { CENT_MARK, MARK } from './currency';
 import { spanOf, type Span } from './text';
@@ -33,6 +34,9 @@ const AMOUNT = new RegExp(
   'gi',
 );
 
+/** Unit prices have tenths, as in `12.5p`. They are rounded away. */
+const CENTS = /^\d\d?(\.\d)?$/;
+
 /**
  * Every number in a clean line that reads as a price, from left to right. Bare
  * counts and codes are among them: `mark` and `pointed` tell them apart.
@@ -43,9 +47,9 @@ export function findAmounts(
 ): PrintedAmount[] {
   return [...text.matchAll(AMOUNT)].flatMap(match => {
     const [, minus, before, innerMinus, figure, cent, after, lastMinus] = match;
-    const inCents = cent !== undefined && !before && /^\d\d?$/.test(figure);
+    const inCents = cent !== undefined && !before && CENTS.test(figure);
     const price = readPrice(
-      inCents ? `0.${figure.padStart(2, '0')}` : figure,
+      inCents ? unscaleDecimal(Math.round(Number(figure)), 2) : figure,
       currency ?? '',
     );
     if (!price.ok) {

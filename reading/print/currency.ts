@@ -25,14 +25,14 @@ const SIGNS = CURRENCY_MARKS.filter(mark => !/^[a-z]|^บ\.?$/.test(mark));
 
 /** The source of a pattern for any currency's sign, word or code. */
 export const MARK =
-  `(?:(?<![${LATIN}])${anyOf([...SPELT, ...CODES])}(?![${LATIN}])` +
+  `(?:(?<![${LATIN}])(?=[a-z])${anyOf([...SPELT, ...CODES])}(?![${LATIN}])` +
   `|${anyOf(SIGNS)}|(?<=[\\d-] ?)บ(?![${THAI}])\\.?)`;
 
 /** The source of a pattern for what follows the digits of `99p` and `99¢`. */
 export const CENT_MARK = `(?: ?¢|[pc](?![${LATIN}\\d]))`;
 
 const ANY_MARK = new RegExp(MARK, 'gi');
-const PENCE = new RegExp(`(?<![${LATIN}\\d])\\d\\d?p(?![${LATIN}\\d])`, 'g');
+const PENCE = new RegExp(`(?<![${LATIN}\\d/])\\d\\d?p(?![${LATIN}\\d])`, 'g');
 
 /** Letters are a mark beside a number, in `kr/kg`, in brackets or alone. */
 function marksIn(line: string): string[] {
@@ -64,5 +64,12 @@ export function findCurrency(
   const meanings = marks.flatMap(
     mark => currencyForMark(mark, shoppersOwn) ?? [],
   );
-  return maxBy(meanings, ({ code }) => votes.get(code) ?? 0) ?? null;
+  const votesFor = ({ code }: PrintedCurrency) => votes.get(code) ?? 0;
+  const winner = maxBy(meanings, votesFor);
+  return winner
+    ? {
+        ...winner,
+        doubtful: winner.doubtful || votesFor(winner) <= marks.length / 2,
+      }
+    : null;
 }

@@ -28,3 +28,7 @@ export function enclose(rects: readonly Rect[]): Rect {
     height: Math.max(...rects.map(bottomOf)) - y,
   };
 }
+
+/** The shortest way from one rectangle to another. Zero when they touch. */
+export const gapBetween = (a: Rect, b: Rect): number =>
+  Math.hypot(Math.max(0, gapAcross(a, b)), Math.max(0, gapDown(a, b)));

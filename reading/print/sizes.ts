@@ -1,9 +1,10 @@
+import { zipObject } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
 import { LIMITS } from '../../constants/limits';
 import { readQuantity, readSize } from '../../domain/sizes';
 import type { CurrencyCode, PackageSize } from '../../types/records';
-import { blankOut, LATIN, spanOf, type Span } from './text';
-import { readUnit, UNIT } from './units';
+import { LATIN, matchInTurn, spanOf, type Span } from './text';
+import { PIECE, readUnit, THAI_PACK, UNIT } from './units';
 
 export interface PrintedSize extends Span {
   size: PackageSize;
@@ -13,21 +14,39 @@ export interface PrintedSize extends Span {
   doubtful: boolean;
 }
 
-const START = '(?<!\\d[.,]?|[$£€฿])';
-const COUNT = '(?<count>\\d{1,3})';
-const FRACTION = '1/[24]|3/4|[½¼¾]';
-const VALUE = `(?<value>${FRACTION}|\\d+(?:[.,]\\d+)?|(?<![^ /(])\\.\\d+)`;
-const MEASURE = `${VALUE}[ -]?(?<unit>${UNIT})`;
+// A size starts neither within a price nor within a code such as `3A7G`.
+const START = '(?<!\\d[.,a-wyz]?|[$£€฿])';
+const COUNT = '(\\d{1,3})';
+const FRACTION = '(?:1/[24]|3/4|[½¼¾])';
+const NUMBER = `${FRACTION}|\\d+(?:[.,]\\d+)?|(?<![^ /(])\\.\\d+`;
+const MEASURE = `(${NUMBER})[ -]?(${UNIT})`;
 const TIMES = ' ?[x×*] ?';
-const NO_MORE = `(?![.,]?\\d|[%${LATIN}])`;
+const COUNT_END = `(?: ?${PIECE}|(?![.,]?\\d|[%${LATIN}]| ${UNIT}))`;
+
+type Part = 'count' | 'value' | 'word';
+
+const form = (source: string, ...captures: Part[]) => ({
+  pattern: new RegExp(source, 'gi'),
+  captures,
+});
 
 /** The ways to print a size. An earlier one takes its text from the later. */
 const FORMS = [
-  `${START}(?!(?:${FRACTION}) ?${UNIT})${COUNT}(?:${TIMES}|/)${MEASURE}`,
-  `${START}${MEASURE}\\.?${TIMES}${COUNT}(?: ?${UNIT}|${NO_MORE})`,
-  `${START}${MEASURE}`,
-  `(?:pack of|แพ็?[คก]) ?(?<value>\\d{1,3})${NO_MORE}`,
-].map(source => new RegExp(source, 'gi'));
+  form(
+    `${START}(?!${FRACTION} ?${UNIT})${COUNT}(?:${TIMES}|/)${MEASURE}`,
+    'count',
+    'value',
+    'word',
+  ),
+  form(
+    `${START}${MEASURE}\\.?${TIMES}${COUNT}${COUNT_END}`,
+    'value',
+    'word',
+    'count',
+  ),
+  form(`(?:pack of|${THAI_PACK}) ?${COUNT}${COUNT_END}`, 'value'),
+  form(`${START}${MEASURE}`, 'value', 'word'),
+];
 
 /** `1/2` and `½` as `0.5`. Other numbers stay as they are. */
 function withoutFraction(value: string): string {
@@ -37,9 +56,14 @@ function withoutFraction(value: string): string {
 
 function readMatch(
   match: RegExpExecArray,
+  captures: Part[],
   currency: CurrencyCode | null,
 ): PrintedSize | null {
-  const { count = '1', value = '', unit: word = 'pack' } = match.groups ?? {};
+  const {
+    count = '1',
+    value,
+    word = 'pack',
+  } = zipObject(captures, match.slice(1));
   const printed = readUnit(word, currency);
   if (!printed) {
     return null;
@@ -63,10 +87,9 @@ export function findSizes(
   text: string,
   currency: CurrencyCode | null,
 ): PrintedSize[] {
-  const sizes: PrintedSize[] = [];
-  for (const form of FORMS) {
-    const matches = [...blankOut(text, sizes).matchAll(form)];
-    sizes.push(...matches.flatMap(match => readMatch(match, currency) ?? []));
-  }
-  return sizes.sort((a, b) => a.start - b.start);
+  return matchInTurn(text, FORMS)
+    .flatMap(
+      ({ match, captures }) => readMatch(match, captures, currency) ?? [],
+    )
+    .sort((a, b) => a.start - b.start);
 }

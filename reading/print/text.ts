@@ -38,3 +38,20 @@ export const blankOut = (text: string, spans: readonly Span[]): string =>
       rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end),
     text,
   );
+
+const THAI_WORD = new RegExp(`[${THAI}]{2}`);
+
+export const hasThai = (text: string): boolean => THAI_WORD.test(text);
+
+/** Each form's matches in turn, in the text that the earlier ones have left. */
+export function matchInTurn<Form extends { pattern: RegExp }>(
+  text: string,
+  forms: readonly Form[],
+): (Form & { match: RegExpExecArray })[] {
+  let rest = text;
+  return forms.flatMap(form => {
+    const matches = [...rest.matchAll(form.pattern)];
+    rest = blankOut(rest, matches.map(spanOf));
+    return matches.map(match => ({ ...form, match }));
+  });
+}

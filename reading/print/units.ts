@@ -15,6 +15,14 @@ type Meaning = Unit | { us: Unit; uk: Unit };
 const thaiShort = (letters: string) => `${letters}(?:\\.|(?![.${THAI}]))`;
 const NOT_A_MONTH = '(?![พคย]\\.)';
 
+/** The sources of patterns for the words that count things. */
+export const THAI_PACK = 'แพ็?[คก]';
+export const THAI_PIECE =
+  'ชิ้น|ฟอง|ม้วน|เม็ด|ซอง|ขวด|กระป๋อง|กล่อง|ถุง|แผ่น|ก้อน|ห่อ|ถ้วย|ลูก';
+export const PIECE =
+  '(?:count|ct|pack|pk|pieces?|pcs?|eggs|rolls?|(?:tea ?)?bags|sheets|tablets' +
+  `|capsules|pods|cans|bottles|bars|sachets|stück|stuks|stk?|${THAI_PIECE})`;
+
 /** Patterns for each unit's spellings. `fl oz` has to stand before `oz`. */
 const SPELLINGS: readonly [pattern: string, Meaning, times?: number][] = [
   ['fl\\.? ?oz|fluid ounces?|fz', { us: 'fl_oz_us', uk: 'fl_oz_imp' }],
@@ -31,12 +39,7 @@ const SPELLINGS: readonly [pattern: string, Meaning, times?: number][] = [
   ['dl', 'ml', 100],
   [`lit(?:re|er|ro)s?|ltrs?|lt|l|ลิตร|${thaiShort('ล')}`, 'l'],
   ['dozen|doz|โหล', 'item', 12],
-  [
-    'count|ct|pack|pk|pieces?|pcs?|eggs|rolls?|(?:tea ?)?bags|sheets|tablets' +
-      '|capsules|pods|cans|bottles|bars|sachets|stück|stuks|stk|st' +
-      '|ชิ้น|ฟอง|ม้วน|เม็ด|ซอง|ขวด|กระป๋อง|กล่อง|ถุง|แผ่น|ก้อน|ห่อ|ถ้วย|ลูก',
-    'item',
-  ],
+  [PIECE, 'item'],
 ];
 
 const MATCHERS = SPELLINGS.map(([pattern, meaning, times = 1]) => ({

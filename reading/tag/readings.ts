@@ -1,0 +1,63 @@
+import { decimalsOf } from '../../domain/currencies';
+import type { Price } from './prices';
+import type { Tag } from './tag';
+
+/** What a figure can mean, when its cents may have been raised or left out. */
+export interface Readings {
+  /** In minor units, likeliest first. */
+  minors: number[];
+  /** Whether the second is too likely for the first to pass unchecked. */
+  ambiguous: boolean;
+}
+
+/** These have cents by law, but shops price in whole units. */
+const PRICED_WHOLE = /THB|INR|PKR|LKR|NPR|IDR|PHP|TWD|HUF|COP|ARS/;
+/** In these, nothing sold by weight or volume costs hundreds. */
+const LARGE_UNITS = /USD|CAD|AUD|NZD|SGD|GBP|EUR|CHF/;
+/** Satang come in quarters of a baht, and thousands usually have a comma. */
+const MAY_HOLD_SATANG = /^\d{2,}(00|25|50|75)$/;
+
+const surely = (...minors: number[]): Readings => ({
+  minors,
+  ambiguous: false,
+});
+const perhaps = (...minors: number[]): Readings => ({
+  minors,
+  ambiguous: true,
+});
+
+/** `265` is 2.65 with raised cents in most of the world, and ฿265 in Thailand. */
+export function readingsOf(
+  { minor, figure, mark, count }: Price,
+  tag: Tag,
+): Readings {
+  const currency = tag.currency?.code ?? (tag.isThai ? 'THB' : '');
+  const [whole, inCents] = [minor, Number(figure)];
+  // A separator, the `p` of `99p` or the currency has placed the point.
+  if (/\D/.test(figure) || whole === inCents || decimalsOf(currency) !== 2) {
+    return surely(minor);
+  }
+  if (PRICED_WHOLE.test(currency)) {
+    return MAY_HOLD_SATANG.test(figure)
+      ? perhaps(whole, inCents)
+      : surely(whole);
+  }
+  if (!currency && PRICED_WHOLE.test(tag.lastCurrency)) {
+    return perhaps(whole, inCents);
+  }
+  const hasLargeUnits = LARGE_UNITS.test(currency);
+  if (figure.length <= 2) {
+    if (mark) {
+      return surely(whole);
+    }
+    const mayHaveLostItsMark = hasLargeUnits && figure.length === 2 && !count;
+    return mayHaveLostItsMark
+      ? perhaps(inCents, whole)
+      : perhaps(whole, inCents);
+  }
+  // Whole thousands are printed with a separator.
+  const isTooDearIfWhole =
+    figure.length > 3 ||
+    (hasLargeUnits && tag.lines.some(({ sizes }) => sizes.length > 0));
+  return isTooDearIfWhole ? surely(inCents, whole) : perhaps(inCents, whole);
+}

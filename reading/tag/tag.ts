@@ -1,0 +1,53 @@
+import { median } from 'es-toolkit/math';
+import type { ReadingContext } from '../../types/guesses';
+import type { TextLine } from '../../types/recognition';
+import type { CurrencyCode } from '../../types/records';
+import { findCurrency, type PrintedCurrency } from '../print/currency';
+import { levelPage } from '../print/page';
+import { centreY } from '../print/rects';
+import { hasThai } from '../print/text';
+import { mendFigures } from './figures';
+import { findPrices, type Price } from './prices';
+import { takeApart, type TagLine } from './tagLines';
+
+/** All that is printed on a tag, before any choice is made among it. */
+export interface Tag {
+  /** From top to bottom. */
+  lines: TagLine[];
+  prices: Price[];
+  currency: PrintedCurrency | null;
+  /** The shopper's, which hints at where a tag with no mark hangs. */
+  lastCurrency: CurrencyCode;
+  isThai: boolean;
+  /** The height of its ordinary print, or 0 if it has only figures. */
+  textHeight: number;
+}
+
+/** Lines are compared in pairs, so only this many of the tallest are read. */
+const MOST_LINES = 60;
+
+export function surveyTag(
+  recognised: readonly TextLine[],
+  { currencies }: ReadingContext,
+): Tag {
+  const tallest = [...recognised]
+    .sort((a, b) => b.box.height - a.box.height)
+    .slice(0, MOST_LINES);
+  const printed = mendFigures(levelPage(tallest).lines);
+  const texts = printed.map(({ text }) => text);
+  const currency = findCurrency(texts, currencies);
+  const lines = printed
+    .map(line => takeApart(line, currency?.code ?? null))
+    .sort((a, b) => centreY(a) - centreY(b));
+  const heights = lines
+    .filter(({ wording, sizes }) => wording || sizes.length > 0)
+    .map(({ height }) => height);
+  return {
+    lines,
+    prices: findPrices(lines),
+    currency,
+    lastCurrency: currencies[0] ?? '',
+    isThai: texts.some(hasThai),
+    textHeight: heights.length > 0 ? median(heights) : 0,
+  };
+}
