@@ -1,37 +1,47 @@
-import { amountText, readPrice } from '../../domain/money';
-import { tidyName } from '../../domain/names';
-import type {
-  ReadingContext,
-  ReceiptGuess,
-  ReceiptItem,
-} from '../../types/guesses';
+import { takeWhile } from 'es-toolkit/array';
+import { amountText } from '../../domain/money';
+import type { ReadingContext, ReceiptGuess } from '../../types/guesses';
 import type { TextLine } from '../../types/recognition';
+import { findCurrency } from '../print/currency';
+import { levelPage } from '../print/page';
+import { readBill } from './bill';
+import { findDate } from './date';
+import { itemsOf } from './items';
+import { findMerchant } from './merchant';
+import { findRows } from './rows';
 
-const NAME_AND_AMOUNT = /^(.{1,80}\S) +(\d[\d,]{0,9}[.,]\d\d)(?: ?[A-Z])?$/;
-const TOTAL = /total|ยอด|รวม/i;
-
-function readItem({ text, box }: TextLine): ReceiptItem[] {
-  const [, name, printed = ''] = NAME_AND_AMOUNT.exec(tidyName(text)) ?? [];
-  const price = readPrice(printed, '');
-  if (!price.ok) {
-    return [];
-  }
-  const amount = amountText(price.value, '');
-  return [{ name, amount, quantity: 1, size: null, check: [], box }];
-}
-
-/** Reads the lines above the total that end in an amount. */
+/** Reads what was bought, where and when from a receipt's recognised lines. */
 export function readReceipt(
   lines: readonly TextLine[],
-  _context: ReadingContext,
+  context: ReadingContext,
 ): ReceiptGuess {
-  const end = lines.findIndex(({ text }) => TOTAL.test(text));
+  const page = levelPage(lines);
+  const rows = findRows(page.lines);
+  const currency = findCurrency(
+    page.lines.map(line => line.text),
+    context.currencies,
+  );
+  const code = currency?.code ?? null;
+
+  const bill = readBill(rows, code);
+  const firstItem = bill?.purchases[0].entries[0];
+  const header = takeWhile(rows, row => row.cells !== firstItem?.cells);
+  const merchant = findMerchant(header, rows);
+  const date = findDate(
+    rows.map(row => row.text),
+    code,
+    context.today,
+  );
+
+  const found = { merchant, date, currency };
   return {
-    merchant: null,
-    date: null,
-    currency: null,
-    total: null,
-    items: lines.slice(0, end < 0 ? undefined : end).flatMap(readItem),
-    check: ['merchant', 'date', 'currency'],
+    merchant: merchant?.name ?? null,
+    date: date?.day ?? null,
+    currency: code,
+    total: bill?.total ? amountText(bill.total, code ?? '') : null,
+    items: bill ? itemsOf(bill, page, code) : [],
+    check: (['merchant', 'date', 'currency'] as const).filter(
+      field => found[field]?.doubtful ?? true,
+    ),
   };
 }

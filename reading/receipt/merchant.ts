@@ -1,0 +1,118 @@
+import { maxBy } from 'es-toolkit/array';
+import { clamp, medianBy } from 'es-toolkit/math';
+import { LIMITS } from '../../constants/limits';
+import { searchWords, tidyName } from '../../domain/names';
+import type { PrintedLine } from '../print/page';
+import { gapDown } from '../print/rects';
+import { isName } from './labels';
+import { roleOf } from './roles';
+import type { Row } from './rows';
+
+interface Candidate {
+  name: string;
+  row: Row;
+  /** What its size and place say for it. */
+  prominence: number;
+}
+
+const HEADER_ROWS = 16;
+const MOST_MENTIONS = 6;
+/** Print this much taller than the rest is a logo. */
+const LOGO_SIZE = 1.3;
+const SURE_SCORE = 2;
+
+const COMPANY =
+  /\b(?:ltd|limited|inc|llc|plc|pty|gmbh|sdn|bhd|s\/b|enterprises?|trading)\b|บริษัท|บจก|บมจ|หจก|จำกัด|^ร้าน/i;
+const TRADE =
+  /mar[kc]|mart\b|pharmac|grocer|foods?\b|restaurant|caf[eé]|bakery|สาขา/i;
+const ADDRESS =
+  /^\W*\d+\S* .*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|way|lane)\b|^(?:no|lot|unit|jalan|jln)\b|\d{4}|\d:\d\d|ถนน|ซอย/i;
+const CHATTER =
+  /\b(?:you|your|our|we|us|please|thanks?|welcome|survey|win|chance|feedback|rewards|offers|join|copy)\b|[?@]|www|\.com?\b|ขอบคุณ|ต้อนรับ|^รายการ/i;
+
+/** Small print that names the shop, and is easier to read than a logo. */
+const MENTIONS = [
+  /\b(?:welcome to|for (?:shopping|dining)(?: at| with)?|for (?:choosing|visiting)) +(?!(?:at|with|us|your|our)\b)([^!,]{3,30}?)[!,. ]*$/i,
+  /\bwww\. ?([a-z-]{3,30}) ?\./i,
+];
+
+/** What follows a shop's name in its row: a branch, a number or a phone. */
+const AFTER_NAME = / *สาขา.*| *\(\D{0,8}\d{3}.*| (?:store *)?#.*| \d{3}.*/i;
+/** `สาขา Corner Mart สีลม` names the chain in Latin letters, then the branch. */
+const CHAIN_AND_BRANCH = /^สาขา *([ -~]{3,})[ก-๛].*/;
+
+const nameIn = (text: string): string =>
+  tidyName(text.replace(CHAIN_AND_BRANCH, '$1').replace(AFTER_NAME, ''))
+    .slice(0, LIMITS.merchantName)
+    .replace(/^[ !-/:-@~_|·•]+|[ !*,:=~_|®™-]+$/g, '');
+
+const mainCell = ({ cells }: Row): PrintedLine =>
+  maxBy(cells, cell => cell.width) ?? cells[0];
+
+/** A row without the specks and scraps of emblem that stand beside its words. */
+const wordsOf = (row: Row): string =>
+  row.cells
+    .filter(cell => cell === mainCell(row) || cell.confidence > 0.8)
+    .map(cell => cell.text)
+    .join(' ');
+
+const couldBeShop = (name: string): boolean =>
+  isName(name) &&
+  roleOf(name) === 'goods' &&
+  !ADDRESS.test(name) &&
+  !CHATTER.test(name);
+
+function headings(header: readonly Row[], usualHeight: number): Candidate[] {
+  const rows = header
+    .slice(0, HEADER_ROWS)
+    .filter(row => couldBeShop(nameIn(wordsOf(row))));
+  return rows.map((row, at) => {
+    const cell = mainCell(row);
+    const size = cell.height / usualHeight;
+    const next = rows.at(at + 1);
+    const logoGoesOn =
+      next &&
+      size > LOGO_SIZE &&
+      /^\D{3,12}$/.test(wordsOf(next)) &&
+      gapDown(cell, mainCell(next)) < usualHeight * 0.6;
+    return {
+      name: nameIn((logoGoesOn ? [row, next] : [row]).map(wordsOf).join(' ')),
+      row,
+      prominence: clamp(size, 1, 2) * cell.confidence ** 2 - Math.sqrt(at) / 2,
+    };
+  });
+}
+
+const mentions = (rows: readonly Row[]): Candidate[] =>
+  MENTIONS.flatMap((mention, rank) =>
+    rows.flatMap(row => {
+      const name = nameIn(mention.exec(row.text)?.[1] ?? '');
+      return isName(name) ? { name, row, prominence: 0.8 - rank } : [];
+    }),
+  ).slice(0, MOST_MENTIONS);
+
+/** The shop's name: large or early print that the receipt repeats elsewhere. */
+export function findMerchant(
+  header: readonly Row[],
+  rows: readonly Row[],
+): { name: string; doubtful: boolean } | null {
+  const letters = rows.map(row => searchWords(row.text).join(''));
+  const usualHeight = medianBy(rows, row => mainCell(row).height);
+
+  function scoreOf({ name, row, prominence }: Candidate): number {
+    const start = searchWords(name).join('').slice(0, 10);
+    const isRepeated = letters.some(
+      (other, at) => rows[at] !== row && other.includes(start),
+    );
+    const signs = [isRepeated, COMPANY.test(name), TRADE.test(row.text)];
+    return prominence + signs.filter(Boolean).length;
+  }
+
+  const best = maxBy(
+    [...headings(header, usualHeight), ...mentions(rows)],
+    scoreOf,
+  );
+  return best
+    ? { name: best.name, doubtful: scoreOf(best) < SURE_SCORE }
+    : null;
+}
