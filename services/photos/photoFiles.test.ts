@@ -26,13 +26,16 @@ test('a crop shows its line with a margin', async () => {
   expect(phone.undisposed.size).toBe(0);
 });
 
-test('a crop of text that runs downwards is turned level', async () => {
+test.each([90, -10])('a line at %d° is cropped level', async degrees => {
   const { phone, photo, photos } = phoneWithScan();
-  const crop = await photos.crop(photo, { ...LINE, angle: Math.PI / 2 });
+  const crop = await photos.crop(photo, {
+    ...LINE,
+    angle: (degrees * Math.PI) / 180,
+  });
   expect(await phone.pictureAt(crop.uri)).toMatchObject({
     width: 812,
     height: 52,
-    degrees: 270,
+    degrees: -degrees,
   });
 });
 

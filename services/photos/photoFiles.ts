@@ -1,7 +1,7 @@
 import { Images } from 'react-native-nitro-image';
 import type { Photo, PhotoFiles } from '../../types/photos';
 import { FOLDERS } from '../files/folders';
-import { cropRegion } from './cropRegion';
+import { cropRegion, levelledRegion } from './cropRegion';
 import { cropped, resized, savePhoto, uriIn } from './savePhoto';
 import { shrinkToPixels } from './shrinkToPixels';
 
@@ -15,10 +15,12 @@ const nameOf = ({ uri }: Photo) => uri.slice(uri.lastIndexOf('/') + 1);
 
 export const photoFiles: PhotoFiles = {
   async crop(photo, box) {
-    const { region, quarterTurns } = cropRegion(box, photo);
+    const { region } = cropRegion(box, photo);
+    const tilt = ((box.angle ?? 0) * 180) / Math.PI;
     return savePhoto(scratch, await load(photo), [
       image => cropped(image, region),
-      image => image.rotateAsync(quarterTurns * 90),
+      image => image.rotateAsync(-tilt),
+      image => cropped(image, levelledRegion(box, region, image)),
     ]);
   },
 

@@ -2,6 +2,7 @@ import type { Extent, Rect } from '../../types/geometry';
 
 /** Stands for pixels: which part of the first photo they show, and how turned. */
 export interface Picture extends Extent {
+  /** Exact until the picture is turned. */
   shows: Rect;
   degrees: number;
 }
@@ -26,12 +27,16 @@ export function createFakeImages(
         writeFile(path, JSON.stringify(picture)),
       resizeAsync: async (toWidth: number, toHeight: number) =>
         imageOf({ ...picture, width: toWidth, height: toHeight }),
-      rotateAsync: async (by: number) =>
-        imageOf({
-          ...picture,
-          ...(by % 180 !== 0 && { width: height, height: width }),
+      async rotateAsync(by: number) {
+        const cos = Math.abs(Math.cos((by * Math.PI) / 180));
+        const sin = Math.abs(Math.sin((by * Math.PI) / 180));
+        return imageOf({
+          shows,
+          width: Math.round(width * cos + height * sin),
+          height: Math.round(width * sin + height * cos),
           degrees: degrees + by,
-        }),
+        });
+      },
       async cropAsync(
         left: number,
         top: number,
