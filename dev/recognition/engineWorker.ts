@@ -1,7 +1,5 @@
 import { expose } from 'comlink';
 import * as runtime from 'onnxruntime-web/wasm';
-import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
-import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import models from '../../assets/models.json';
 import { createWasmEngine } from './wasmEngine';
 
@@ -14,7 +12,7 @@ async function download(url: string) {
 }
 
 async function readModel(name: keyof typeof models) {
-  const response = await download(`/models/${models[name].split('/').pop()}`);
+  const response = await download(`/engine/${models[name].split('/').pop()}`);
   return new Uint8Array(await response.arrayBuffer());
 }
 
@@ -31,10 +29,10 @@ async function decode(imageUri: string) {
 }
 
 const tesseractOptions = () => ({
-  corePath,
-  workerPath,
+  workerPath: '/engine/worker.min.js',
+  corePath: '/engine/tesseract-core-simd.wasm.js',
   workerBlobURL: false,
-  langPath: '/models',
+  langPath: '/engine',
 });
 
 expose(createWasmEngine({ runtime, readModel, tesseractOptions, decode }));

@@ -1,9 +1,16 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import type { Plugin } from 'vite';
-import { MODEL_FILES } from './modelFiles';
+import { installed, MODEL_FILES } from './modelFiles';
 
-/** Serves the recognizer's models under /models, and readies its libraries. */
+const SERVED = [
+  ...Object.values(MODEL_FILES),
+  installed('tesseract.js/dist/worker.min.js'),
+  // The smaller LSTM-only core logs errors about the Thai model's settings.
+  installed('tesseract.js-core/tesseract-core-simd.wasm.js'),
+];
+
+/** Serves the recognizer's files under /engine, and readies its libraries. */
 export function recognitionAssets(): Plugin {
   return {
     name: 'recognition-assets',
@@ -16,8 +23,8 @@ export function recognitionAssets(): Plugin {
       },
     }),
     configureServer({ middlewares }) {
-      for (const file of Object.values(MODEL_FILES)) {
-        middlewares.use(`/models/${path.basename(file)}`, (_, response, fail) =>
+      for (const file of SERVED) {
+        middlewares.use(`/engine/${path.basename(file)}`, (_, response, fail) =>
           createReadStream(file).on('error', fail).pipe(response),
         );
       }
