@@ -6,6 +6,7 @@ import type {
   Collection,
   PriceStore,
   RecordOf,
+  StoreHealth,
 } from '../types/storage';
 
 export interface MemoryStore extends PriceStore {
@@ -21,7 +22,7 @@ export function createMemoryStore(initial?: Change): MemoryStore {
     observations: new Map(),
   };
   let settings: Settings | null = null;
-  let state: 'fresh' | 'whole' | 'erasing' = 'fresh';
+  let isErasing = false;
   let failsNextWrite = false;
 
   function applyTo<C extends Collection>(collection: C, change: Change) {
@@ -35,7 +36,14 @@ export function createMemoryStore(initial?: Change): MemoryStore {
     applyTo('merchants', change);
     applyTo('observations', change);
     settings = change.settings ?? settings;
-    state = 'whole';
+  }
+
+  function health(): StoreHealth {
+    if (isErasing) {
+      return { state: 'erasing' };
+    }
+    const hasRecords = Object.values(records).some(({ size }) => size > 0);
+    return { state: hasRecords || settings ? 'whole' : 'fresh' };
   }
 
   if (initial) {
@@ -43,14 +51,14 @@ export function createMemoryStore(initial?: Change): MemoryStore {
   }
 
   return {
-    open: () => queue.runExclusive(() => ({ state })),
+    open: () => queue.runExclusive(health),
     list: collection => [...records[collection].values()],
     get: (collection, id) => records[collection].get(id),
     getSettings: () => settings,
 
     write: change =>
       queue.runExclusive(() => {
-        if (failsNextWrite || state === 'erasing') {
+        if (failsNextWrite || isErasing) {
           failsNextWrite = false;
           throw new StorageError('The write failed.');
         }
@@ -59,13 +67,13 @@ export function createMemoryStore(initial?: Change): MemoryStore {
 
     deleteAll: alongside =>
       queue.runExclusive(async () => {
-        state = 'erasing';
+        isErasing = true;
         settings = null;
         Object.values(records).forEach(stored => stored.clear());
         await alongside().catch(() => {
           throw new StorageError('Not everything was deleted.');
         });
-        state = 'fresh';
+        isErasing = false;
       }),
 
     failNextWrite() {

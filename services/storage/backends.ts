@@ -1,9 +1,9 @@
-/** The part of AsyncStorage that the store uses. Each call is all or nothing. */
+/** The part of AsyncStorage that the store uses. A value is set whole or not at all. */
 export interface KeyValueBackend {
   getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
 
 /** Text files outside the database. An interrupted write can truncate one. */

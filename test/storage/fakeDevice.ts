@@ -5,38 +5,62 @@ import type {
   RecoveryFolder,
 } from '../../services/storage/backends';
 
-/** What Android's SQLite cursor can read. */
-const MOST_BYTES = 2_000_000;
+// Android's limits.
+const BYTES_PER_VALUE = 2_000_000;
+const KEYS_PER_CALL = 999;
 
 /**
- * `fail` rejects one call, which has no effect. `failLate` rejects it after it
- * took effect. `kill` rejects it and every later one, until `restart`. A file
- * whose write fails or is killed is left truncated.
+ * Each rejects one call. A `Late` one lets it take effect first; the others
+ * leave a file half written. After a kill, all calls reject until `restart`.
+ * `wipe` empties the database, as Android does on finding it corrupt.
  */
-export type Fault = 'fail' | 'failLate' | 'kill';
+export type Fault = 'fail' | 'failLate' | 'kill' | 'killLate' | 'wipe';
+
+interface Contents {
+  database: Iterable<[string, string]>;
+  files: Iterable<[string, string]>;
+}
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
-/** A phone's database and recovery folder in memory, with its limits. */
-export function createFakeDevice() {
-  const database = new Map<string, string>();
-  const files = new Map<string, string>();
+function refuseIf(isRefused: boolean, reason: string) {
+  if (isRefused) {
+    throw new Error(reason);
+  }
+}
+
+/** A phone's database and recovery folder in memory, empty or copied. */
+export function createFakeDevice(original: Partial<Contents> = {}) {
+  const database = new Map(original.database);
+  const files = new Map(original.files);
   const calls: string[] = [];
   const planned = new Map<number, Fault>();
   let isDead = false;
+  let isFull = false;
 
-  async function call<T>(name: string, work: () => T, interrupt = () => {}) {
-    if (isDead) {
-      throw new Error('The app was killed.');
-    }
+  async function call<T>(name: string, work: () => T, halfway = () => {}) {
+    refuseIf(isDead, 'The app was killed.');
     const fault = planned.get(calls.length);
     calls.push(name);
     if (!fault) {
       return work();
     }
-    isDead = fault === 'kill';
-    (fault === 'failLate' ? work : interrupt)();
+    isDead = fault.startsWith('kill');
+    if (fault === 'wipe') {
+      database.clear();
+    }
+    (fault.endsWith('Late') ? work : halfway)();
     throw new Error(`${name} failed.`);
+  }
+
+  function put(place: Map<string, string>, key: string, text: string) {
+    refuseIf(isFull, 'The disk is full.');
+    place.set(key, text);
+  }
+
+  function readFile(name: string) {
+    refuseIf(!files.has(name), `There is no file ${name}.`);
+    return files.get(name)!;
   }
 
   const backend: KeyValueBackend = {
@@ -44,24 +68,15 @@ export function createFakeDevice() {
     getItem: key => call(`getItem ${key}`, () => database.get(key) ?? null),
     setItem: (key, value) =>
       call(`setItem ${key}`, () => {
-        if (Buffer.byteLength(value) > MOST_BYTES) {
-          throw new Error('Row too big to fit into CursorWindow');
-        }
-        database.set(key, value);
+        refuseIf(Buffer.byteLength(value) > BYTES_PER_VALUE, 'Row too big.');
+        put(database, key, value);
       }),
-    removeItem: key =>
-      call(`removeItem ${key}`, () => {
-        database.delete(key);
+    removeMany: keys =>
+      call('removeMany', () => {
+        refuseIf(keys.length > KEYS_PER_CALL, 'Too many SQL variables.');
+        keys.forEach(key => database.delete(key));
       }),
   };
-
-  function readFile(name: string) {
-    const text = files.get(name);
-    if (text === undefined) {
-      throw new Error(`ENOENT: ${name}`);
-    }
-    return text;
-  }
 
   const recovery: RecoveryFolder = {
     list: () => call('list', () => [...files.keys()]),
@@ -69,15 +84,12 @@ export function createFakeDevice() {
     write: (name, text) =>
       call(
         `write ${name}`,
-        () => {
-          files.set(name, text);
-        },
-        () => files.set(name, text.slice(0, text.length / 2)),
+        () => put(files, name, text),
+        () => put(files, name, text.slice(0, text.length / 2)),
       ),
     remove: name =>
       call(`remove ${name}`, () => {
-        readFile(name);
-        files.delete(name);
+        refuseIf(!files.delete(name), `There is no file ${name}.`);
       }),
   };
 
@@ -87,11 +99,15 @@ export function createFakeDevice() {
     /** The contents, to look at and to tamper with. */
     database,
     files,
-    /** Every call so far, as `setItem index`. */
+    /** Every call so far, such as `setItem index`. */
     calls,
     /** Strikes once `after` more calls have gone through. */
     plan(fault: Fault, after = 0) {
       planned.set(calls.length + after, fault);
+    },
+    /** While the disk is full, every write fails. */
+    setDiskFull(full: boolean) {
+      isFull = full;
     },
     /** Resolves when the work that a store does in the background is over. */
     settle: () => setImmediate(),
