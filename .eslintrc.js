@@ -57,7 +57,6 @@ module.exports = {
   },
   rules: { 'react-native/no-inline-styles': 'error' },
   overrides: [
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: SHIPPED.map(part =>
         part.includes('.') ? `./${part}` : `${part}/**`,

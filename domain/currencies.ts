@@ -28,7 +28,7 @@ const USERS_OF_MARK = new Map<string, readonly CurrencyCode[]>(
   Object.entries({
     '฿ บาท บ. บ baht': 'THB',
     $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP BND FJD JMD TTD UYU XCD',
-    '£': 'GBP EGP GIP',
+    '£': 'GBP',
     '€ euro euros': 'EUR',
     '¥ ￥': 'JPY CNY',
     円: 'JPY',

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { LIMITS } from '../constants/limits';
 import type { Decimal } from '../types/records';
 import { accept, refuse, type Result } from './result';
@@ -91,6 +92,18 @@ export function unscaleDecimal(
   return places === 0
     ? digits
     : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+}
+
+/** An exact sum, with as many decimals as the finest of its terms. */
+export function sumDecimals(terms: readonly Decimal[]): Decimal {
+  const places = Math.max(
+    0,
+    ...terms.map(term => term.split('.')[1]?.length ?? 0),
+  );
+  return unscaleDecimal(
+    sumBy(terms, term => scaleDecimal(term, places) ?? 0),
+    places,
+  );
 }
 
 export function groupThousands(decimal: Decimal | number): string {

@@ -5,7 +5,6 @@ import type {
   Observation,
   PackageSize,
   Unit,
-  UnitSystem,
 } from '../types/records';
 import { readNumber, scaleDecimal, type NumberProblem } from './numbers';
 import { accept, refuse, type Result } from './result';
@@ -80,33 +79,3 @@ export function exactBaseAmount(contents: Contents): bigint {
 
 export const baseAmountOf = (contents: Contents): number =>
   Number(exactBaseAmount(contents)) / Number(BASE_SCALE);
-
-/** Every unit, those of the preferred system first. */
-export function unitsPreferring(system: UnitSystem): Unit[] {
-  const all = Object.keys(UNITS) as Unit[];
-  const own = all.filter(unit => (UNITS[unit].system ?? system) === system);
-  return [...own, ...all.filter(unit => !own.includes(unit))];
-}
-
-const CONVERSION_UNITS = {
-  metric: { mass: ['g', 'kg'], volume: ['ml', 'l'] },
-  uk: { mass: ['oz', 'lb'], volume: ['fl_oz_imp', 'gal_imp'] },
-  us: { mass: ['oz', 'lb'], volume: ['fl_oz_us', 'gal_us'] },
-} as const;
-
-/** The size in `system`, to three digits. Null when it needs no converting. */
-export function convertSize(
-  size: PackageSize,
-  system: UnitSystem,
-  gallons: 'uk' | 'us',
-): PackageSize | null {
-  const { dimension, factor, system: own } = UNITS[size.unit];
-  if (dimension === 'count' || own === system) {
-    return null;
-  }
-  const base = size.value * factor;
-  const [small, large] =
-    CONVERSION_UNITS[system === 'metric' ? system : gallons][dimension];
-  const unit = base >= UNITS[large].factor ? large : small;
-  return { value: Number((base / UNITS[unit].factor).toPrecision(3)), unit };
-}

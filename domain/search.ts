@@ -1,0 +1,98 @@
+import { cachePerObject } from './cachePerObject';
+import { closeness, spell, type Spelling } from './spelling';
+
+export interface Named {
+  readonly name: string;
+}
+
+const CLOSE_ENOUGH = 0.66;
+const FEWEST_LETTERS_TO_GUESS = 3;
+const PAIRS_TRIED = 12;
+const SHORTLIST = 30;
+
+const spellingOf = cachePerObject((item: Named) => spell(item.name));
+const lettersOfAll = cachePerObject((items: readonly Named[]) =>
+  items.map(item => spellingOf(item).letters),
+);
+
+/** Does the slow part of searching `items` ahead of the first keystroke. */
+export function prepareSearch(items: readonly Named[]): void {
+  items.forEach(spellingOf);
+}
+
+/** The items whose names hold every word of `query`, in their given order. */
+export function search<Item extends Named>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
+  const { words } = spell(query);
+  if (words.length === 0) {
+    const signs = query.trim();
+    return signs === ''
+      ? items
+      : items.filter(item => item.name.includes(signs));
+  }
+  const letters = lettersOfAll(items);
+  return items.filter((_, at) =>
+    words.every(word => letters[at].includes(word)),
+  );
+}
+
+/** What `query` may mean: the name itself, names that hold it, close names. */
+export function suggest<Item extends Named>(
+  items: readonly Item[],
+  query: string,
+  most: number,
+): Item[] {
+  const typed = spell(query);
+  const holding = search(items, query);
+  const same = typed.letters ? lettersOfAll(items).indexOf(typed.letters) : -1;
+  const found = new Set([
+    ...(same < 0 ? [] : [items[same]]),
+    ...holding.slice(0, most),
+    ...(holding.length < most ? closeTo(typed, items) : []),
+  ]);
+  return [...found].slice(0, most);
+}
+
+function closeTo<Item extends Named>(
+  typed: Spelling,
+  items: readonly Item[],
+): Item[] {
+  if (typed.letters.length < FEWEST_LETTERS_TO_GUESS) {
+    return [];
+  }
+  return shortlist(typed.letters, items)
+    .map(item => ({ item, score: closeness(typed, spellingOf(item)) }))
+    .filter(({ score }) => score >= CLOSE_ENOUGH)
+    .sort((a, b) => b.score - a.score)
+    .map(({ item }) => item);
+}
+
+/** The names that share the most pairs of letters: cheap enough to try on all. */
+function shortlist<Item extends Named>(
+  typed: string,
+  items: readonly Item[],
+): Item[] {
+  const letters = lettersOfAll(items);
+  const shared = new Uint8Array(items.length);
+  const step = Math.ceil((typed.length - 1) / PAIRS_TRIED);
+  for (let from = 0; from < typed.length - 1; from += step) {
+    const pair = typed.slice(from, from + 2);
+    for (let at = 0; at < letters.length; at++) {
+      if (letters[at].includes(pair)) {
+        shared[at] += step;
+      }
+    }
+  }
+  // Buckets by share of the two lengths, as a sort of thousands would be slow.
+  const buckets: Item[][] = Array.from({ length: 51 }, () => []);
+  shared.forEach((count, at) => {
+    const share = Math.min(1, count / (typed.length + letters[at].length));
+    const bucket = buckets[Math.round(50 * (1 - share))];
+    if (count > 0 && bucket.length < SHORTLIST) {
+      bucket.push(items[at]);
+    }
+  });
+  return buckets.flat().slice(0, SHORTLIST);
+}
