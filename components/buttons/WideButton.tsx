@@ -1,0 +1,53 @@
+import { Button } from '@rneui/themed';
+import type { ReactElement } from 'react';
+import { useButtonStyles } from '../../styles/buttonStyles';
+import { layout } from '../../styles/layoutStyles';
+import { Words } from '../Words';
+
+const LOOK = {
+  main: { face: 'main', ink: 'onPrimary' },
+  danger: { face: 'danger', ink: 'onPrimary' },
+  plain: { face: 'outlined', ink: 'text' },
+  plainDanger: { face: 'outlined', ink: 'error' },
+} as const;
+
+interface Props {
+  title: string;
+  kind?: keyof typeof LOOK;
+  disabled?: boolean;
+  /** Takes no taps for a moment, and does not flicker to say so. */
+  resting?: boolean;
+  /** Shares a row with other buttons. */
+  inRow?: boolean;
+  onPress(): void;
+}
+
+export function WideButton({
+  title,
+  kind = 'main',
+  disabled,
+  resting,
+  inRow,
+  onPress,
+}: Props): ReactElement {
+  const styles = useButtonStyles();
+  const { face, ink } = LOOK[kind];
+  return (
+    <Button
+      radius={10}
+      disabled={disabled || resting}
+      containerStyle={[inRow && layout.fill, disabled && layout.disabled]}
+      buttonStyle={[styles.wide, styles[face]]}
+      disabledStyle={styles[face]}
+      onPress={() => onPress()}
+    >
+      <Words
+        kind="button"
+        colour={ink}
+        style={[layout.centredText, layout.shrink]}
+      >
+        {title}
+      </Words>
+    </Button>
+  );
+}

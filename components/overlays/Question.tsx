@@ -1,0 +1,81 @@
+import { Overlay } from '@rneui/themed';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useAttempt } from '../../hooks/useAttempt';
+import { layout } from '../../styles/layoutStyles';
+import { useOverlayStyles } from '../../styles/overlayStyles';
+import { WideButton } from '../buttons/WideButton';
+import { Callout } from '../Callout';
+import { Words } from '../Words';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  body?: string;
+  yes: string;
+  no?: string;
+  /** What to say when `onYes` rejects. */
+  failure?: string;
+  destructive?: boolean;
+  ready?: boolean;
+  onYes(): unknown;
+  onNo(): void;
+}
+
+/** A dialog that asks before acting, and stays open if the action fails. */
+export function Question({
+  title,
+  body,
+  yes,
+  no,
+  failure,
+  destructive = false,
+  ready = true,
+  onYes,
+  onNo,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useOverlayStyles();
+  const { busy, failed, attempt } = useAttempt();
+  return (
+    <Overlay
+      isVisible
+      aria-label={title}
+      backdropStyle={styles.backdrop}
+      overlayStyle={styles.dialog}
+      pressableProps={{ accessible: false }}
+      onBackdropPress={onNo}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialogScroll}
+        contentContainerStyle={styles.dialogContent}
+      >
+        <Words role="heading" kind="heading" colour="primary">
+          {title}
+        </Words>
+        {body !== undefined && <Words>{body}</Words>}
+        {children}
+        {failed && (
+          <Callout kind="failure">{failure ?? t('common.saveFailed')}</Callout>
+        )}
+        <View style={layout.stack}>
+          <WideButton
+            kind={destructive ? 'danger' : 'main'}
+            title={yes}
+            disabled={!ready}
+            resting={busy}
+            onPress={() => attempt(onYes)}
+          />
+          <WideButton
+            kind="plain"
+            title={no ?? t('common.cancel')}
+            resting={busy}
+            onPress={onNo}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+import { textStyles } from '../../styles/textStyles';
+import { Words } from '../Words';
+
+interface Props {
+  kind?: 'price' | 'headline';
+  style?: StyleProp<TextStyle>;
+  /** A price in words, such as `฿89.00/l`. */
+  children: string;
+}
+
+/** A price in heavy digits, with its currency and unit smaller and quieter. */
+export function Figure({
+  kind = 'price',
+  style,
+  children,
+}: Props): ReactElement {
+  const [, currency, digits, unit] =
+    /^(\D*)([\d.,]*)(.*)$/.exec(children) ?? [];
+  const quiet = {
+    kind: kind === 'price' ? 'label' : 'strong',
+    colour: 'quiet',
+    style: { lineHeight: textStyles[kind].lineHeight },
+  } as const;
+  return (
+    <Words kind={kind} style={style}>
+      <Words {...quiet}>{currency}</Words>
+      {digits}
+      {unit !== '' && <Words {...quiet}>{unit}</Words>}
+    </Words>
+  );
+}

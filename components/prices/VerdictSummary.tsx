@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Verdict } from '../../domain/verdict';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { layout } from '../../styles/layoutStyles';
+import { Words } from '../Words';
+import { Figure } from './Figure';
+import { LabelChip } from './LabelChip';
+import { explain, showUnitPrice, type MerchantNames } from './wording';
+
+interface Props extends PropsWithChildren {
+  verdict: Verdict;
+  merchants: MerchantNames;
+  kind: 'price' | 'headline';
+}
+
+/** A unit price, its label and the reason, shown and spoken. Children are warnings. */
+export function VerdictSummary({
+  verdict,
+  merchants,
+  kind,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const unitPrice = showUnitPrice(t, verdict.price);
+  const reason = explain(t, verdict, merchants);
+  useAnnouncement(
+    `${unitPrice}. ${t(`prices.label.${verdict.label ?? 'none'}`)}. ${reason}`,
+  );
+  return (
+    <>
+      <View style={layout.spread}>
+        <Figure kind={kind} style={layout.shrink}>
+          {unitPrice}
+        </Figure>
+        <LabelChip label={verdict.label} />
+      </View>
+      {children}
+      <Words kind="small">{reason}</Words>
+    </>
+  );
+}

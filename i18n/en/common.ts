@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Jamraka',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  rename: 'Rename',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  clear: 'Clear',
+  name: 'Name',
+  undo: 'Undo',
+  priceDeleted: 'Price deleted',
+  saveFailed: 'Could not save. Free some space and try again',
+  crash: {
+    title: 'This screen stopped working',
+    body: 'Your saved prices are safe, and so is anything you were typing in the price form.',
+    home: 'Back to products',
+  },
+  currency: {
+    choose: 'Choose a currency',
+    search: 'Search currencies',
+    noMatch: 'No currency matches. Try its code or its country.',
+  },
+  calendar: {
+    title: 'Choose a date',
+    previous: 'Previous month',
+    next: 'Next month',
+  },
+} as const;

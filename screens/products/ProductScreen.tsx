@@ -1,0 +1,104 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Segments } from '../../components/forms/Segments';
+import { Message } from '../../components/Message';
+import { Page } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
+import { Words } from '../../components/Words';
+import { groupsOf, type Sighting } from '../../domain/figures';
+import { haveSameBasis, type Basis } from '../../domain/unitPrice';
+import { useHistory } from '../../store/context';
+import { layout } from '../../styles/layoutStyles';
+import { useProductStyles } from '../../styles/productStyles';
+import type { ProductHistory } from '../../types/history';
+import type { ScreenProps } from '../../types/navigation';
+import { FiguresCard } from './FiguresCard';
+import { HistoryRow } from './HistoryRow';
+import { ProductActions } from './ProductActions';
+import { RecordButtons } from './RecordButtons';
+
+export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
+  const product = useHistory().products.get(route.params.productId);
+  // It is gone for a moment between its deletion or merge and leaving.
+  return (
+    <Page>
+      {product && <ProductDetail key={product.id} product={product} />}
+    </Page>
+  );
+}
+
+const renderRow: ListRenderItem<Sighting> = ({ item }) => (
+  <HistoryRow sighting={item} />
+);
+
+function ProductDetail({ product }: { product: ProductHistory }) {
+  const { t } = useTranslation();
+  const styles = useProductStyles();
+  const [chosen, setChosen] = useState<Basis | null>(null);
+  const groups = groupsOf(product.observations);
+  const group =
+    groups.find(each => chosen && haveSameBasis(each, chosen)) ?? groups.at(0);
+  const titleOf = ({ currency, dimension }: Basis) =>
+    `${currency} ${t(`prices.basis.${dimension}`)}`;
+
+  const subtitle = group
+    ? t('products.detail.comparable', {
+        count: group.newestFirst.length,
+        group: titleOf(group),
+      })
+    : t('prices.count', { count: 0 });
+  const header = (
+    <>
+      <PageHeader icon="tag-outline" title={product.name} subtitle={subtitle}>
+        <ProductActions product={product} />
+      </PageHeader>
+      {group && (
+        <View style={layout.content}>
+          {groups.length > 1 && (
+            <Segments
+              label={t('products.detail.groups')}
+              options={groups}
+              chosen={group}
+              titleOf={titleOf}
+              onChoose={setChosen}
+            />
+          )}
+          <FiguresCard group={group} product={product} />
+          <View style={[layout.spread, styles.historyHeading]}>
+            <Words role="heading" kind="heading" colour="primary">
+              {t('products.detail.history')}
+            </Words>
+            <Words kind="small" colour="quiet">
+              {t('products.detail.historyHint')}
+            </Words>
+          </View>
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={group?.newestFirst ?? []}
+        keyExtractor={({ observation }) => observation.id}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Message
+            icon="history"
+            title={t('prices.none')}
+            detail={t('products.detail.emptyDetail')}
+          />
+        }
+      />
+      <RecordButtons
+        product={product}
+        last={group?.newestFirst[0].observation}
+      />
+    </>
+  );
+}

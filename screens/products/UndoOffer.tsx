@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dismissNotice, notify } from '../../components/overlays/Toasts';
+import { useHistory, useStores } from '../../store/context';
+
+/** Shows Undo over any screen, for exactly as long as it would work. */
+export function UndoOffer(): null {
+  const { t } = useTranslation();
+  const { history } = useStores();
+  const { undoable } = useHistory();
+
+  useEffect(() => {
+    function offer(text: string) {
+      const onPress = () =>
+        history.undoDelete().catch(() => offer(t('common.saveFailed')));
+      notify({ text, action: { title: t('common.undo'), onPress } });
+    }
+    if (undoable) {
+      offer(t('common.priceDeleted'));
+      return dismissNotice;
+    }
+  }, [undoable, history, t]);
+
+  return null;
+}

@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { notify } from '../../components/overlays/Toasts';
+import { Page } from '../../components/Page';
+import { judgeSaved } from '../../domain/verdict';
+import { useStack } from '../../hooks/useStack';
+import type { ReviewRun } from '../../store/capture/state';
+import { useCapture, useHistory } from '../../store/context';
+import { findSaved } from '../../store/history/selectors';
+import { ReviewForm } from './ReviewForm';
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const history = useHistory();
+  const run = useCapture(state => state.run);
+
+  const leave = useEffectEvent(
+    ({ source, saved, tasks, editing }: ReviewRun) => {
+      if (!editing && saved.length > 0) {
+        stack.replace('Saved', {
+          source,
+          priceIds: saved,
+          outOf: tasks.length,
+        });
+        return;
+      }
+      const [edited] = findSaved(history, saved);
+      if (edited) {
+        const { label } = judgeSaved(edited.price, edited.product.observations);
+        notify({
+          text: t('review.saved.edited', {
+            label: t(`prices.label.${label ?? 'none'}`),
+          }),
+        });
+      } else if (!editing && source === 'receipt') {
+        notify({ text: t('review.saved.none') });
+      }
+      stack.goBack();
+    },
+  );
+
+  useEffect(() => {
+    if (run?.over) {
+      leave(run);
+    }
+  }, [run]);
+
+  return <Page>{run && <ReviewForm key={run.position} run={run} />}</Page>;
+}

@@ -1,0 +1,74 @@
+import { compact, uniq } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipRow, type Chip } from '../../../components/buttons/ChipRow';
+import { TextBox } from '../../../components/forms/TextBox';
+import { showPack } from '../../../components/prices/wording';
+import { showAmount } from '../../../domain/money';
+import { offerFields } from '../../../review/draft';
+import { useCapture } from '../../../store/context';
+import { useReviewStyles } from '../../../styles/reviewStyles';
+import { CurrencyField } from './CurrencyField';
+import {
+  useDraftField,
+  useDraftValue,
+  useFill,
+  useKnownProduct,
+  useNext,
+} from './useDraftField';
+
+export function PriceField(): ReactElement {
+  const styles = useReviewStyles();
+  return (
+    <>
+      <View style={styles.pair}>
+        <View style={styles.wider}>
+          <AmountBox />
+        </View>
+        <View style={styles.narrower}>
+          <CurrencyField />
+        </View>
+      </View>
+      <AmountChips />
+    </>
+  );
+}
+
+function AmountBox() {
+  return (
+    <TextBox
+      {...useDraftField('price')}
+      {...useNext('size')}
+      inputMode="decimal"
+      selectTextOnFocus
+    />
+  );
+}
+
+/** The tag's other amounts, and the last price while none is typed. */
+function AmountChips() {
+  const { t } = useTranslation();
+  const fill = useFill();
+  const price = useDraftValue('price');
+  const currency = useDraftValue('currency');
+  const last = useKnownProduct()?.latest;
+  const task = useCapture(({ run }) => run?.tasks[run.position]);
+  const onTag = task?.otherAmounts
+    ? compact([task.draft.price, ...task.otherAmounts])
+    : [];
+
+  const chips: Chip[] = uniq(onTag)
+    .filter(amount => amount !== price)
+    .map(amount => ({
+      title: showAmount(amount, currency),
+      onPress: () => fill({ price: amount }),
+    }));
+  if (last && price === '') {
+    chips.push({
+      title: t('review.last', { value: showPack(t, last) }),
+      onPress: () => fill(offerFields(last)),
+    });
+  }
+  return <ChipRow chips={chips} />;
+}
