@@ -1,0 +1,18 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
+    />
+    <title>Jamraka</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview/page.css" />
+  </head>
+  <body>
+    <main id="root"></main>
+    <aside id="tools" aria-label="Preview tools"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
