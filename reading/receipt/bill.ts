@@ -1,74 +1,83 @@
-import { minBy, takeRightWhile } from 'es-toolkit/array';
+import { minBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { CurrencyCode } from '../../types/records';
 import { discountsAfter, discountsAmong, type Discount } from './discounts';
-import { readEntries, type Entry, type Notation } from './entries';
-import { findPurchases, type Purchase } from './purchases';
+import type { Notation } from './endings';
+import { readEntries, type Entry } from './entries';
+import { findPurchases, isWorkedOut, type Purchase } from './purchases';
+import { costAt } from './rates';
 import type { Row } from './rows';
-import { waysToCut, type Sections } from './sections';
+import { isTotal, waysToCut, type Sections } from './sections';
 
 /** One way to understand a receipt's sums. Amounts are in minor units. */
 export interface Bill {
   purchases: Purchase[];
   /** Those that come off the printed amounts. */
   discounts: Discount[];
-  /** Those under the subtotal that stay on, as not all of them have an item. */
+  /** Those left on, although their items may have cost less. */
   unsettled: Discount[];
   total: number | null;
   /** Whether the purchases less the discounts come to the total. */
   addsUp: boolean;
 }
 
-const WITH_DECIMALS: Notation = number => number.pointed;
-const WITH_MARK: Notation = number => number.pointed || number.mark !== null;
-const BARE: Notation = number => !/^0\d|\d{6}/.test(number.figure);
+const WITH_DECIMALS: Notation = ({ pointed }) => pointed;
+const WITH_MARK: Notation = ({ pointed, mark }) => pointed || mark !== null;
+const BARE: Notation = ({ figure }) => !/^0\d|\d{6}/.test(figure);
 
-/** Which discount rows still have to come off, likeliest first. */
-const STILL_TO_COME_OFF: readonly ((entry: Entry) => boolean)[] = [
-  ({ role, amount }) => role !== 'saving' || (amount ?? 0) < 0,
-  ({ role }) => role !== 'saving',
+/** Which discounts the printed amounts do not yet reflect, likeliest first. */
+const STILL_TO_COME_OFF: readonly ((discount: Discount) => boolean)[] = [
+  ({ entry, off }) => entry.role !== 'saving' || entry.amount === -off,
+  ({ entry }) => entry.role !== 'saving',
   () => true,
   () => false,
 ];
 
 /** What the goods may come to: each total, with and without its charges. */
 function totalsIn(footer: readonly Entry[]): number[] {
-  const totals: number[] = [];
   let charges = 0;
-  for (const { role, amount, text } of footer) {
-    if (!amount) {
-      continue;
-    }
-    if (role === 'charge') {
-      charges += amount;
-    } else if (role === 'total' || role === 'subtotal') {
-      totals.push(amount, amount - charges);
-    }
-  }
-  return totals.filter(total => total > 0);
+  return footer
+    .flatMap(entry => {
+      const amount = entry.amount ?? 0;
+      charges += entry.role === 'charge' ? amount : 0;
+      return isTotal(entry) && amount > 0 ? [amount, amount - charges] : [];
+    })
+    .filter(total => total > 0);
+}
+
+/** Where a rate and its amount disagree, either may be the misread one. */
+function trustingRate(purchase: Purchase): Purchase {
+  const { rate } = purchase.rated;
+  return rate && !isWorkedOut(purchase)
+    ? { ...purchase, amount: costAt(rate, purchase.amount) }
+    : purchase;
 }
 
 function billsFor(
   { list, footer }: Sections,
   currency: CurrencyCode | null,
 ): Bill[] {
-  const purchases = findPurchases(list);
   const totals = totalsIn(footer);
-  const among = discountsAmong(list, purchases);
-  const after = discountsAfter(footer, purchases, currency);
+  const asPrinted = findPurchases(list);
 
-  function bill(discounts: Discount[], unsettled: Discount[]): Bill {
-    const sum =
-      sumBy(purchases, one => one.amount) - sumBy(discounts, one => one.off);
-    const total = minBy(totals, figure => Math.abs(figure - sum)) ?? null;
-    return { purchases, discounts, unsettled, total, addsUp: total === sum };
-  }
+  return [asPrinted, asPrinted.map(trustingRate)].flatMap(purchases => {
+    function bill(discounts: Discount[], left: Discount[]): Bill {
+      const sum =
+        sumBy(purchases, one => one.amount) - sumBy(discounts, one => one.off);
+      const total = minBy(totals, figure => Math.abs(figure - sum)) ?? null;
+      const unsettled = left.filter(({ entry }) => entry.role !== 'saving');
+      return { purchases, discounts, unsettled, total, addsUp: total === sum };
+    }
 
-  return STILL_TO_COME_OFF.map(comesOff => {
-    const discounts = among.filter(({ entry }) => comesOff(entry));
-    const net = bill([...discounts, ...after], []);
-    const gross = bill(discounts, after);
-    return net.addsUp && after.every(one => one.purchase) ? net : gross;
+    const among = discountsAmong(list, purchases);
+    const after = discountsAfter(footer, purchases, currency);
+    return STILL_TO_COME_OFF.map(comesOff => {
+      const [taken, left] = partition(among, comesOff);
+      const net = bill([...taken, ...after], left);
+      return net.addsUp && after.every(({ purchase }) => purchase)
+        ? net
+        : bill(taken, [...left, ...after]);
+    });
   });
 }
 
@@ -82,14 +91,9 @@ export function readBill(
 ): Bill | undefined {
   let likeliest: Bill | undefined;
   for (const notation of [WITH_DECIMALS, WITH_MARK, BARE]) {
-    for (const { list, footer } of waysToCut(
-      readEntries(rows, currency, notation),
-    )) {
-      const goods =
-        notation === BARE
-          ? takeRightWhile(list, ({ role }) => role !== 'field')
-          : list;
-      const bills = billsFor({ list: goods, footer }, currency).filter(
+    for (const sections of waysToCut(readEntries(rows, currency, notation))) {
+      // Any page has bare numbers. Only a total shows them to be amounts.
+      const bills = billsFor(sections, currency).filter(
         ({ purchases, total }) =>
           purchases.length > 0 && (notation !== BARE || total !== null),
       );
@@ -97,7 +101,7 @@ export function readBill(
       if (balanced) {
         return balanced;
       }
-      likeliest ??= bills[0];
+      likeliest ??= bills.at(0);
     }
   }
   return likeliest;

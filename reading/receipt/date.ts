@@ -13,10 +13,10 @@ interface Custom {
 }
 
 const BUDDHIST_ERA = 543;
-const EARLIEST: Day = '1990-01-01';
-const THAI_WORD = new RegExp(`[${THAI}]{3}`);
-const US_ADDRESS =
-  /[a-z][,. ]+[A-Z]{2}[,. ]+\d{5}\b|(?:\(\d{3}\) ?|\b[2-9]\d\d-)[2-9]\d\d-\d{4}\b/i;
+const THAI_LETTER = new RegExp(`[${THAI}]`);
+const US_ADDRESS_OR_PHONE =
+  /, ?[A-Z]{2}\.? +\d{5}\b|(?:\(\d{3}\) ?|\b[2-9]\d\d-)[2-9]\d\d-\d{4}\b/;
+const UNKNOWN_IN_AMERICA = /tax invoice/i;
 const CANADIAN = /\b(?:HST|PST|TVQ|[A-Z]\d[A-Z] \d[A-Z]\d)\b/;
 const OF_THE_SALE = /\d:\d\d|date|วันที่/i;
 const OF_SOMETHING_ELSE =
@@ -27,19 +27,24 @@ function customOf(
   currency: CurrencyCode | null,
 ): Custom {
   const shows = (sign: RegExp) => texts.some(text => sign.test(text));
+  // Many American tills print no dollar sign, and other countries share it.
+  const isAmerican =
+    currency === null
+      ? shows(US_ADDRESS_OR_PHONE)
+      : ['USD', 'CAD'].includes(currency) && !shows(UNKNOWN_IN_AMERICA);
   return {
-    // Many US tills print no dollar sign.
-    monthFirst: currency === null ? shows(US_ADDRESS) : currency === 'USD',
+    monthFirst: isAmerican,
     yearMayLead: currency === 'CAD' || shows(CANADIAN),
-    buddhist: currency === 'THB' || shows(THAI_WORD),
+    buddhist: currency === 'THB' || shows(THAI_LETTER),
   };
 }
 
-function fullYears(year: number, { buddhist }: Custom): number[] {
+function fullYear(year: number, { buddhist }: Custom): number {
   if (year >= 100) {
-    return [year >= 2500 ? year - BUDDHIST_ERA : year];
+    return year >= 2500 ? year - BUDDHIST_ERA : year;
   }
-  return [2000 + year, ...(buddhist ? [2500 + year - BUDDHIST_ERA] : [])];
+  // The Buddhist year 2543 is 2000, so a lower short year is Gregorian.
+  return buddhist && year >= 43 ? 2500 + year - BUDDHIST_ERA : 2000 + year;
 }
 
 /** The days up to today that a printed date can mean, likeliest first. */
@@ -52,14 +57,12 @@ function daysMeant(date: PrintedDate, custom: Custom, today: Day): Day[] {
         ...(custom.monthFirst ? [swapped, date] : [date, swapped]),
       ]
     : [date];
-  const days = orders.flatMap(({ year, month, day }) =>
-    fullYears(year, custom).map(full =>
-      [full, month, day].map(part => `${part}`.padStart(2, '0')).join('-'),
-    ),
+  const days = orders.map(({ year, month, day }) =>
+    [fullYear(year, custom), month, day]
+      .map(part => `${part}`.padStart(2, '0'))
+      .join('-'),
   );
-  return uniq(days).filter(
-    day => day >= EARLIEST && day <= today && isDay(day),
-  );
+  return uniq(days).filter(day => day <= today && isDay(day));
 }
 
 /** The day of the sale, wherever on the receipt it stands. */

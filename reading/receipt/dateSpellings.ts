@@ -1,61 +1,64 @@
-import { LATIN, THAI } from '../print/text';
+import { LATIN, matchInTurn } from '../print/text';
 
 /** A date as printed. The year may be short, or Buddhist. */
 export interface PrintedDate {
   day: number;
   month: number;
   year: number;
-  /** Whether it is all digits, like `03/04/25`, so that their order is a guess. */
+  /** In `03/04/25`, the parts may stand in another order. */
   unordered: boolean;
 }
 
 const MONTHS = [
-  'january jan มกราคม มค',
-  'february feb กุมภาพันธ์ กพ',
-  'march mar มีนาคม มีค',
-  'april apr เมษายน เมย',
-  'may พฤษภาคม พค',
-  'june jun มิถุนายน มิย',
-  'july jul กรกฎาคม กค',
-  'august aug สิงหาคม สค',
-  'september sept sep กันยายน กย',
-  'october oct ตุลาคม ตค',
-  'november nov พฤศจิกายน พย',
-  'december dec ธันวาคม ธค',
-].map(names => names.split(' '));
+  'january|jan|มกราคม|ม.ค',
+  'february|feb|กุมภาพันธ์|ก.พ',
+  'march|mar|มีนาคม|มี.ค',
+  'april|apr|เมษายน|เม.ย',
+  'may|พฤษภาคม|พ.ค',
+  'june|jun|มิถุนายน|มิ.ย',
+  'july|jul|กรกฎาคม|ก.ค',
+  'august|aug|สิงหาคม|ส.ค',
+  'september|sept|sep|กันยายน|ก.ย',
+  'october|oct|ตุลาคม|ต.ค',
+  'november|nov|พฤศจิกายน|พ.ย',
+  'december|dec|ธันวาคม|ธ.ค',
+].map(names => names.replace('.', '\\.? ?'));
+const MONTH_NAMES = MONTHS.map(names => new RegExp(`^(?:${names})$`, 'i'));
 
 const DAY = '(?<day>[0-3]?\\d)(?:st|nd|rd|th)?';
 const MONTH = '(?<month>[0-3]?\\d)';
-const NAMED_MONTH = `(?<month>[${LATIN}]{3,9}|[${THAI}]{1,2}\\. ?[${THAI}]|[${THAI}]{2,10})\\.?`;
+const NAMED_MONTH = `(?<![${LATIN}])(?<month>${MONTHS.join('|')})`;
 const FULL_YEAR = '(?<year>2[05]\\d\\d)';
-const YEAR = "(?:[พค]\\.?ศ\\.? ?|')?(?<year>(?:19|2[05])?\\d\\d)";
+const YEAR = "(?:[พค]\\.?ศ\\.? ?|')?(?<year>(?:2[05])?\\d\\d)";
 const STROKE = ' ?(?<stroke>[/.-]) ?';
 const SAME_STROKE = ' ?\\k<stroke> ?';
 const GAP = '[ ,/.-]{0,3}';
-/** A time may follow with no space before it. */
-const END = '(?=\\d\\d?:\\d\\d|$|[^\\d:/-]|[/-]\\D|-\\d\\d?:)';
+/** No more digits may follow, except those of a time. */
+const END = '(?=-?\\d\\d:\\d\\d|(?![:/.-]?\\d))';
 
+const form = (source: string, unordered = false) => ({
+  pattern: new RegExp(source + END, 'gi'),
+  unordered,
+});
+
+/** An earlier form takes its text from the later ones. */
 const FORMS = [
-  `(?<!\\d|\\d[/.-])${DAY}${STROKE}${MONTH}${SAME_STROKE}${YEAR}`,
-  `(?<!\\d)${FULL_YEAR}${STROKE}${MONTH}${SAME_STROKE}${DAY}`,
-  `(?<!\\d)${FULL_YEAR}[/-]${NAMED_MONTH}[/-]${DAY}`,
-  `(?<![${LATIN}])${NAMED_MONTH}${GAP}${DAY}(?:[ ,/.-]{1,3}|(?='))${YEAR}`,
-  `(?<!\\d:?)${DAY}${GAP}${NAMED_MONTH}${GAP}${YEAR}`,
-].map(source => new RegExp(source + END, 'gi'));
+  form(`(?<!\\d)${FULL_YEAR}${STROKE}${MONTH}${SAME_STROKE}${DAY}`),
+  form(`(?<!\\d)${FULL_YEAR}[/-]${NAMED_MONTH}[/-]${DAY}`),
+  form(`(?<!\\d[/.-]?)${DAY}${STROKE}${MONTH}${SAME_STROKE}${YEAR}`, true),
+  form(`${NAMED_MONTH}${GAP}${DAY}${GAP}${FULL_YEAR}`),
+  form(`(?<!\\d:?)${DAY}${GAP}${NAMED_MONTH}${GAP}${YEAR}`),
+  form(`${NAMED_MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}`),
+];
 
-function monthNumber(printed: string): number {
-  const name = printed.toLowerCase().replace(/[. ]/g, '');
-  return Number(name) || MONTHS.findIndex(names => names.includes(name)) + 1;
-}
+const monthNumber = (month: string): number =>
+  Number(month) || MONTH_NAMES.findIndex(names => names.test(month)) + 1;
 
 /** Everything in a row that is spelt like a date. */
-export function findDates(text: string): PrintedDate[] {
-  return FORMS.flatMap(form =>
-    [...text.matchAll(form)].map(({ groups = {} }) => ({
-      day: Number(groups.day),
-      month: monthNumber(groups.month),
-      year: Number(groups.year),
-      unordered: form === FORMS[0],
-    })),
-  );
-}
+export const findDates = (text: string): PrintedDate[] =>
+  matchInTurn(text, FORMS).map(({ match: { groups = {} }, unordered }) => ({
+    day: Number(groups.day),
+    month: monthNumber(groups.month),
+    year: Number(groups.year),
+    unordered,
+  }));

@@ -38,7 +38,7 @@ function createIndex() {
   const byClue = new Map<string, Purchase>();
   return {
     add(purchase: Purchase) {
-      for (const clue of purchase.entries.flatMap(cluesIn)) {
+      for (const clue of [purchase.named, purchase.priced].flatMap(cluesIn)) {
         byClue.set(clue, purchase);
       }
     },

@@ -12,7 +12,7 @@ const CLUTTER = [
   // A short article number or a department's number.
   /^ *(?:[A-Z] +)?(?:\d{3,4} +(?!g\b|ml\b)|\d{1,3} ?- (?=\D))/i,
   // A flag in a column of its own, at either end.
-  /^ *(?:[A-Z]|WT) {2,}/,
+  /^ *(?:[A-Z] {2,}|WT |[SZ]R ?:|[x×] )/,
   /(?: {2,}(?:[^\s\dก-๛]{1,2}|[B-DF-HJ-NP-TV-XZ]{3,4}))+ *$/,
   // A list price or a tax rate.
   /(?: +\S?\d+[.,]\d\d| {2,}\d[\d.,]*%)+ *$/,
@@ -25,3 +25,7 @@ export const labelIn = (text: string): string =>
 
 /** Whether a label has letters enough to be more than a code or a flag. */
 export const isName = (label: string): boolean => NAME.test(label);
+
+/** Tells a name from a shelf code such as `KBX12/13 - 24`. */
+export const isMostlyLetters = (label: string): boolean =>
+  label.replace(/[ -@]/g, '').length > label.replace(/\D/g, '').length;

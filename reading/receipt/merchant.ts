@@ -15,6 +15,11 @@ interface Candidate {
   prominence: number;
 }
 
+interface Lettering {
+  height: number;
+  letterWidth: number;
+}
+
 const HEADER_ROWS = 16;
 const MOST_MENTIONS = 6;
 /** Print this much taller than the rest is a logo. */
@@ -26,7 +31,8 @@ const COMPANY =
 const TRADE =
   /mar[kc]|mart\b|pharmac|grocer|foods?\b|restaurant|caf[eé]|bakery|สาขา/i;
 const ADDRESS =
-  /^\W*\d+\S* .*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|way|lane)\b|^(?:no|lot|unit|jalan|jln)\b|\d{4}|\d:\d\d|ถนน|ซอย/i;
+  /^\W*\d+\S* .*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|way|lane)\b|^(?:no|lot|unit|jalan|jln)\b|\d{4}|:|ถนน|ซอย/i;
+const HOUSE_NUMBER = /^\d+\w? /;
 const CHATTER =
   /\b(?:you|your|our|we|us|please|thanks?|welcome|survey|win|chance|feedback|rewards|offers|join|copy)\b|[?@]|www|\.com?\b|ขอบคุณ|ต้อนรับ|^รายการ/i;
 
@@ -37,17 +43,21 @@ const MENTIONS = [
 ];
 
 /** What follows a shop's name in its row: a branch, a number or a phone. */
-const AFTER_NAME = / *สาขา.*| *\(\D{0,8}\d{3}.*| (?:store *)?#.*| \d{3}.*/i;
+const AFTER_NAME =
+  / *สาขา.*| *\(\D{0,8}\d{3}.*| (?:store *)?#.*| \d{3}.*|(?<=\S \S+) \d+\b.*/i;
 /** `สาขา Corner Mart สีลม` names the chain in Latin letters, then the branch. */
 const CHAIN_AND_BRANCH = /^สาขา *([ -~]{3,})[ก-๛].*/;
 
 const nameIn = (text: string): string =>
   tidyName(text.replace(CHAIN_AND_BRANCH, '$1').replace(AFTER_NAME, ''))
     .slice(0, LIMITS.merchantName)
-    .replace(/^[ !-/:-@~_|·•]+|[ !*,:=~_|®™-]+$/g, '');
+    .replace(/^[ !-/:-@~_|·•]+|[ !*,=~_|®™-]+$/g, '');
 
 const mainCell = ({ cells }: Row): PrintedLine =>
   maxBy(cells, cell => cell.width) ?? cells[0];
+
+const letterWidth = ({ width, text }: PrintedLine): number =>
+  width / text.length;
 
 /** A row without the specks and scraps of emblem that stand beside its words. */
 const wordsOf = (row: Row): string =>
@@ -62,19 +72,20 @@ const couldBeShop = (name: string): boolean =>
   !ADDRESS.test(name) &&
   !CHATTER.test(name);
 
-function headings(header: readonly Row[], usualHeight: number): Candidate[] {
+function headings(header: readonly Row[], usual: Lettering): Candidate[] {
   const rows = header
     .slice(0, HEADER_ROWS)
     .filter(row => couldBeShop(nameIn(wordsOf(row))));
   return rows.map((row, at) => {
     const cell = mainCell(row);
-    const size = cell.height / usualHeight;
+    const size = cell.height / usual.height;
     const next = rows.at(at + 1);
     const logoGoesOn =
       next &&
       size > LOGO_SIZE &&
       /^\D{3,12}$/.test(wordsOf(next)) &&
-      gapDown(cell, mainCell(next)) < usualHeight * 0.6;
+      letterWidth(mainCell(next)) > LOGO_SIZE * usual.letterWidth &&
+      gapDown(cell, mainCell(next)) < usual.height;
     return {
       name: nameIn((logoGoesOn ? [row, next] : [row]).map(wordsOf).join(' ')),
       row,
@@ -87,7 +98,7 @@ const mentions = (rows: readonly Row[]): Candidate[] =>
   MENTIONS.flatMap((mention, rank) =>
     rows.flatMap(row => {
       const name = nameIn(mention.exec(row.text)?.[1] ?? '');
-      return isName(name) ? { name, row, prominence: 0.8 - rank } : [];
+      return isName(name) ? { name, row, prominence: 1.1 - rank } : [];
     }),
   ).slice(0, MOST_MENTIONS);
 
@@ -97,21 +108,26 @@ export function findMerchant(
   rows: readonly Row[],
 ): { name: string; doubtful: boolean } | null {
   const letters = rows.map(row => searchWords(row.text).join(''));
-  const usualHeight = medianBy(rows, row => mainCell(row).height);
+  const cells = rows.map(mainCell);
+  const usual = {
+    height: medianBy(cells, cell => cell.height),
+    letterWidth: medianBy(cells, letterWidth),
+  };
 
   function scoreOf({ name, row, prominence }: Candidate): number {
     const start = searchWords(name).join('').slice(0, 10);
-    const isRepeated = letters.some(
-      (other, at) => rows[at] !== row && other.includes(start),
-    );
+    const isRepeated =
+      start.length > 3 &&
+      letters.some((other, at) => rows[at] !== row && other.includes(start));
     const signs = [isRepeated, COMPANY.test(name), TRADE.test(row.text)];
-    return prominence + signs.filter(Boolean).length;
+    return (
+      prominence +
+      signs.filter(Boolean).length -
+      Number(HOUSE_NUMBER.test(name))
+    );
   }
 
-  const best = maxBy(
-    [...headings(header, usualHeight), ...mentions(rows)],
-    scoreOf,
-  );
+  const best = maxBy([...headings(header, usual), ...mentions(rows)], scoreOf);
   return best
     ? { name: best.name, doubtful: scoreOf(best) < SURE_SCORE }
     : null;

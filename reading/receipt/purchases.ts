@@ -1,116 +1,136 @@
 import { minBy, takeWhile, uniq } from 'es-toolkit/array';
-import { isPriced, type Entry } from './entries';
-import { isName } from './labels';
+import { isAboutGoods, isPriced, type Entry } from './entries';
+import { isMostlyLetters, isName } from './labels';
 import { costAt, explains, type Rate } from './rates';
 
 /** One thing bought, gathered from the rows that tell of it. */
 export interface Purchase {
-  label: string;
   /** In minor units, before any discount. */
   amount: number;
-  rate: Rate | null;
-  /** The row that bears its amount. */
+  /** The row with its name. The three may all be one row. */
+  named: Entry;
+  /** The row with its amount. */
   priced: Entry;
-  entries: Entry[];
+  /** The row with its rate, if it has one. */
+  rated: Entry;
 }
 
-type Direction = -1 | 1;
 const [UP, DOWN] = [-1, 1] as const;
+type Direction = typeof UP | typeof DOWN;
 /** How many rows from its amount an item's name or rate may stand. */
 const REACH = 3;
 
 const hasName = ({ role, label }: Entry): boolean =>
   role !== 'filler' && isName(label);
 
-const isNameOnly = (entry: Entry): boolean =>
+const isNameAlone = (entry: Entry): boolean =>
   entry.role === 'goods' &&
   entry.amount === null &&
   isName(entry.label) &&
-  !/\w{3} ?:/.test(entry.text);
+  !/\S{3} ?:/.test(entry.text);
 
-/** The rows beside one, as far as they can belong to the same item. */
-function rowsFrom(
-  list: readonly Entry[],
-  at: number,
-  direction: Direction,
-): Entry[] {
+const mayLieWithinItem = ({ role, amount }: Entry): boolean =>
+  role === 'note' ||
+  (amount === null && (role === 'goods' || role === 'filler'));
+
+/** The rows to one side of a row, nearest first, up to the next item's. */
+function beside(list: readonly Entry[], at: number, side: Direction): Entry[] {
   const near =
-    direction === UP
+    side === UP
       ? list.slice(Math.max(0, at - REACH), at).reverse()
       : list.slice(at + 1, at + 1 + REACH);
-  return takeWhile(
-    near,
-    ({ role, amount }) =>
-      role === 'note' ||
-      (amount === null && (role === 'goods' || role === 'filler')),
-  );
+  return takeWhile(near, mayLieWithinItem);
+}
+
+function nameBeside(
+  list: readonly Entry[],
+  at: number,
+  side: Direction,
+): Entry | undefined {
+  const names = beside(list, at, side).filter(isNameAlone);
+  return names.find(({ label }) => isMostlyLetters(label)) ?? names.at(0);
 }
 
 /** Most tills print a name above its figures, and some below. */
 function sideOfNames(list: readonly Entry[]): Direction {
-  const named = (direction: Direction) =>
+  const namesFound = (side: Direction) =>
     list.filter(
       (entry, at) =>
-        isPriced(entry) &&
-        !hasName(entry) &&
-        rowsFrom(list, at, direction).some(isNameOnly),
+        isPriced(entry) && !hasName(entry) && nameBeside(list, at, side),
     ).length;
-  return named(DOWN) > named(UP) ? DOWN : UP;
+  return namesFound(DOWN) > namesFound(UP) ? DOWN : UP;
 }
+
+/** Whether a row such as `2 @ 1.50  3.00` only works out the one above it. */
+const worksOut = ({ rate, amount }: Entry, above: Entry): boolean =>
+  isPriced(above) &&
+  hasName(above) &&
+  rate !== null &&
+  above.rate === null &&
+  [amount, Math.round(rate.price)].includes(above.amount);
 
 /** Gathers the rows above the total into what was bought, in printed order. */
 export function findPurchases(list: readonly Entry[]): Purchase[] {
   const side = sideOfNames(list);
   const owners = new Map<Entry, Purchase>();
 
-  function buy(at: number, amount: number, direction: Direction) {
-    const priced = list[at];
-    const named = hasName(priced)
-      ? priced
-      : rowsFrom(list, at, direction).find(isNameOnly) ?? priced;
+  function buy(named: Entry, priced: Entry, amount: number) {
     const purchase = {
-      label: named.label,
       amount,
-      rate: priced.rate ?? named.rate,
+      named,
       priced,
-      entries: [named, priced],
+      rated: priced.rate ? priced : named,
     };
     owners.set(named, purchase).set(priced, purchase);
   }
 
-  /** A rate on its own row belongs to the neighbour that it comes nearest to. */
-  function placeRate(at: number, rate: Rate) {
+  function nameFor(priced: Entry, at: number): Entry {
+    if (hasName(priced)) {
+      return priced;
+    }
+    return at > 0 && worksOut(priced, list[at - 1])
+      ? list[at - 1]
+      : nameBeside(list, at, side) ?? priced;
+  }
+
+  /** A rate without an amount is for the neighbour that it comes nearest to. */
+  function placeRate(rated: Entry, rate: Rate, at: number) {
     const neighbours = [UP, DOWN]
-      .map(way => list[at + way * (rowsFrom(list, at, way).length + 1)])
+      .map(way => list[at + way * (beside(list, at, way).length + 1)])
       .flatMap(entry => owners.get(entry) ?? [])
-      .filter(other => !other.rate || !explains(other.rate, other.amount));
+      .filter(neighbour => !isWorkedOut(neighbour));
     const nearest = minBy(
       neighbours,
       ({ amount }) => Math.abs(costAt(rate, amount) - amount) / amount,
     );
-    const lostItsAmount =
-      rate.count !== null &&
-      list
-        .slice(Math.max(0, at - 1), at + 1)
-        .some(entry => isNameOnly(entry) && !owners.has(entry));
-    if (lostItsAmount && !(nearest && explains(rate, nearest.amount))) {
-      buy(at, costAt(rate, 0), UP);
-    } else if (nearest) {
-      nearest.rate = rate;
-      nearest.entries.push(list[at]);
+    const unpricedName = [rated, ...beside(list, at, UP).slice(0, 1)].find(
+      entry => isNameAlone(entry) && !owners.has(entry),
+    );
+    if (nearest && (explains(rate, nearest.amount) || !unpricedName)) {
+      nearest.rated = rated;
+    } else if (unpricedName && rate.count !== null) {
+      buy(unpricedName, rated, Math.round(rate.price * rate.count));
     }
   }
 
-  list.forEach((entry, at) => isPriced(entry) && buy(at, entry.amount, side));
+  list.forEach((entry, at) => {
+    if (isPriced(entry)) {
+      buy(nameFor(entry, at), entry, entry.amount);
+    }
+  });
   list.forEach((entry, at) => {
     if (
       entry.rate &&
       entry.amount === null &&
-      !owners.has(entry) &&
-      (entry.role === 'goods' || entry.role === 'filler')
+      isAboutGoods(entry) &&
+      !owners.has(entry)
     ) {
-      placeRate(at, entry.rate);
+      placeRate(entry, entry.rate, at);
     }
   });
   return uniq(list.flatMap(entry => owners.get(entry) ?? []));
 }
+
+/** Whether a purchase's own rate comes to its amount. */
+export const isWorkedOut = ({ rated: { rate }, amount }: Purchase): boolean =>
+  rate !== null && explains(rate, amount);

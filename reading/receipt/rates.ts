@@ -1,61 +1,82 @@
 import { decimalsOf } from '../../domain/currencies';
 import { readNumber } from '../../domain/numbers';
-import type { CurrencyCode, PackageSize } from '../../types/records';
+import type { CurrencyCode } from '../../types/records';
 import { MARK } from '../print/currency';
-import { findSizes } from '../print/sizes';
+import { findSizes, type PrintedSize } from '../print/sizes';
 import { LATIN, spanOf, type Span } from '../print/text';
 import { UNIT } from '../print/units';
+import { isName } from './labels';
 
 /** How an amount was worked out: `2 @ 1.50`, or `2.31 lb @ 0.58/lb`. */
-export interface Rate {
+export interface Rate extends Span {
   /** Minor units for one. It has a fraction in `3 for 1.00`. */
   price: number;
   /** How many, or how much. Null where only the price is printed. */
   count: number | null;
   /** What was weighed or pumped. */
-  measure: PackageSize | null;
+  measure?: PrintedSize;
 }
 
 const EACH = `(?:each|ea|units?)(?![${LATIN}])\\.?`;
-const COUNT = `(?<![${LATIN}\\d.,])(?<count>\\d{0,3}[.,]\\d{1,3}|\\d{1,4})`;
-const COUNTED = `(?:qty:? *|@ *)?${COUNT} *(?:(?<unit>${UNIT})\\.?|${EACH})?(?: *net)?`;
-const TIMES = ' *(?:[@x×*à]|at) *@? *';
+const COUNT = `(?<![${LATIN}\\d.,])(?<count>\\d{0,3}[.,] ?\\d{1,3}|\\d{1,4})`;
+const COUNTED = `${COUNT} *(?:(?:(?<unit>${UNIT})\\.?|${EACH}) *)?(?:net *)?`;
+const TIMES = '(?:[@x×*à]|at) *(?:@ *)?';
+/** The start of `2/5.00`, `2 for 5.00` or `1 lb /0.58`. */
 const DEAL = `(?:(?<deal>[1-9]\\d?) *(?:${UNIT} *)?(?:/|for) *)?`;
-const PRICE = `(?:${MARK} *)?(?<price>(?:\\d{1,3},)?\\d{0,6}[.,] ?\\d{2,3})(?![\\d%]|${UNIT})(?: ?${MARK}(?! ?\\d))?`;
-const PER = ` *(?:(?:/|per) *(?<lot>100 ?)?(?<per>${UNIT})|/? *${EACH})`;
+const FIGURE = '(?<![\\d.,])(?<price>(?:\\d{1,3},)?\\d{0,6}[.,] ?\\d{2,3})';
+const PRICE = `(?:${MARK} *)?${FIGURE}(?![\\d%]|${UNIT})(?: ?${MARK}(?! ?\\d))?`;
+const PER = ` *(?:(?:/|per) *(?<lot>100 ?)?(?<per>${UNIT})|(?:/ *)?${EACH})`;
 
 /** The ways to print a rate, the most telling first. */
 const FORMS = [
-  `${COUNTED}${TIMES}${DEAL}${PRICE}(?:${PER})?`,
-  `${COUNT} *(?<unit>${UNIT}) +${PRICE} */ *${UNIT}`,
-  `(?<![\\d.,])${PRICE} *[x×*] *(?<count>\\d{1,3})(?![\\d.,])`,
+  `(?:qty:? *|@ *)?${COUNTED}${TIMES}${DEAL}${PRICE}(?:${PER})?`,
+  `${COUNT} *(?<unit>${UNIT}) +(?:\\S +)?${PRICE}${PER}`,
+  `${PRICE} *[x×*] *(?<count>\\d{1,3})(?![\\d.,]| *$)`,
   `@ *${DEAL}${PRICE}(?:${PER})?`,
-  `(?<![\\d.,])${PRICE}${PER}`,
+  `${PRICE}${PER}`,
 ].map(source => new RegExp(source, 'i'));
 
-function valueOf(figure: string): number | null {
+/** A printed count or unit price. Zero when it is no number. */
+export function valueOf(figure: string): number {
   const number = readNumber(figure, 'decimals');
-  return (number.ok && Number(number.value)) || null;
+  return number.ok ? Number(number.value) : 0;
 }
 
-export function findRate(
+export const inMinorUnits = (
+  price: number,
+  currency: CurrencyCode | null,
+): number => price * 10 ** decimalsOf(currency ?? '');
+
+/** The weight or volume that a text starts with. */
+export const measureAt = (
   text: string,
   currency: CurrencyCode | null,
-): (Rate & Span) | null {
-  const match = FORMS.map(form => form.exec(text)).find(Boolean);
-  const { count = '', price = '', deal, lot, unit, per } = match?.groups ?? {};
-  const major = valueOf(price);
-  if (!match || major === null) {
-    return null;
-  }
-  const [measured] = findSizes(`${count} ${unit ?? per}`, currency);
-  return {
-    ...spanOf(match),
-    price:
-      (major * 10 ** decimalsOf(currency ?? '')) / Number(deal ?? lot ?? 1),
-    count: valueOf(count),
-    measure: measured && measured.size.unit !== 'item' ? measured.size : null,
-  };
+): PrintedSize | undefined =>
+  findSizes(text, currency).find(
+    ({ start, size }) => start === 0 && size.unit !== 'item',
+  );
+
+/** In `Toastie  2 x  9.00`, the figure is what both cost. */
+const endsInAmount = (match: RegExpExecArray): boolean =>
+  isName(match.input.slice(0, match.index)) &&
+  /^[^@/]*[x×*][^/]*\d$/i.test(match[0]) &&
+  !/\d/.test(match.input.slice(spanOf(match).end));
+
+/** The ways to read a rate that a sign or a word marks, likeliest first. */
+export function findRates(text: string, currency: CurrencyCode | null): Rate[] {
+  return FORMS.flatMap(form => {
+    const match = form.exec(text);
+    if (!match?.groups || endsInAmount(match)) {
+      return [];
+    }
+    const { count = '', price, deal, lot, unit, per = '' } = match.groups;
+    return {
+      ...spanOf(match),
+      price: inMinorUnits(valueOf(price), currency) / Number(deal ?? lot ?? 1),
+      count: valueOf(count) || null,
+      measure: measureAt(count.replace(' ', '') + (unit ?? per), currency),
+    };
+  }).filter(rate => rate.price > 0);
 }
 
 /** The printed count, or else the whole number that comes nearest `amount`. */
@@ -65,6 +86,6 @@ export const countAt = (rate: Rate, amount: number): number =>
 export const costAt = (rate: Rate, amount: number): number =>
   Math.round(rate.price * countAt(rate, amount));
 
-/** Tills round up or down, so they may differ by one minor unit. */
+/** Tills round a weight's cost up or down, so it may be off by a minor unit. */
 export const explains = (rate: Rate, amount: number): boolean =>
-  Math.abs(costAt(rate, amount) - amount) <= 1;
+  Math.abs(rate.price * countAt(rate, amount) - amount) < 0.99;

@@ -24,7 +24,7 @@ export function readReceipt(
   const code = currency?.code ?? null;
 
   const bill = readBill(rows, code);
-  const firstItem = bill?.purchases[0].entries[0];
+  const firstItem = bill?.purchases[0].named;
   const header = takeWhile(rows, row => row.cells !== firstItem?.cells);
   const merchant = findMerchant(header, rows);
   const date = findDate(

@@ -38,7 +38,12 @@ const KEYWORDS: Keyword[] = [SURE_WORDS, COMMON_WORDS].flatMap(words =>
   ),
 );
 const BY_SPELLING = new Map(KEYWORDS.map(word => [word.spelling, word]));
-const BY_LENGTH = groupBy(KEYWORDS, word => word.spelling.length);
+const BY_LENGTH = groupBy(
+  KEYWORDS.filter(
+    ({ sure, sense }) => sure || sense === 'total' || sense === 'payment',
+  ),
+  word => word.spelling.length,
+);
 const LONGEST = Math.max(...KEYWORDS.map(word => word.spelling.length));
 
 function lookUp(word: string): Keyword | undefined {
@@ -104,7 +109,7 @@ const PRECEDENCE = [
 export function roleOf(label: string): Role {
   const senses = sensesOf(label);
   const role = PRECEDENCE.find(sense => senses.has(sense)) ?? 'goods';
-  if (!senses.has('total')) {
+  if (!senses.has('total') && !senses.has('subtotal')) {
     return role;
   }
   if (senses.has('qualifier')) {

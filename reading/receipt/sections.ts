@@ -1,4 +1,5 @@
-import { takeWhile } from 'es-toolkit/array';
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { isClear } from './cells';
 import { isPriced, type Entry } from './entries';
 import { isName } from './labels';
 import type { Role } from './roles';
@@ -10,81 +11,77 @@ export interface Sections {
 }
 
 const CLOSING: readonly Role[] = ['subtotal', 'total', 'charge', 'payment'];
-/** Under this confidence, a label may be a keyword misread beyond repair. */
-const CLEARLY_READ = 0.9;
-/** With fewer items than this, one may well cost as much as those before it. */
-const BEYOND_CHANCE = 3;
+const NOT_CHARGED: readonly Role[] = ['note', 'field', 'charge', 'payment'];
 
-function endOfList(entries: readonly Entry[]): number {
-  const first = entries.findIndex(entry => isPriced(entry) || entry.rate);
-  const end = entries.findIndex(
-    ({ role, amount }, at) =>
-      at > first && amount !== null && CLOSING.includes(role),
+export const isTotal = ({ role }: Entry): boolean =>
+  role === 'total' || role === 'subtotal';
+
+/** How far the list runs on, where more goods and a new subtotal follow. */
+function toLastSubtotal(rest: readonly Entry[]): number {
+  let last = 0;
+  let hasNewGoods = false;
+  takeWhile(rest, ({ role }) => role !== 'payment' && role !== 'total').forEach(
+    (entry, at) => {
+      hasNewGoods ||= isPriced(entry);
+      if (hasNewGoods && entry.role === 'subtotal') {
+        [last, hasNewGoods] = [at, false];
+      }
+    },
   );
-  return end < 0 ? entries.length : end + goodsAfter(entries.slice(end));
-}
-
-/** How far the list runs on after a subtotal that was only a running one. */
-function goodsAfter(footer: readonly Entry[]): number {
-  const unpaid = takeWhile(footer, ({ role }) => role !== 'payment');
-  let end = 0;
-  let hasGoods = false;
-  for (const [at, entry] of unpaid.entries()) {
-    hasGoods ||= isPriced(entry);
-    if (hasGoods && entry.role === 'subtotal') {
-      [end, hasGoods] = [at, false];
-    }
-  }
-  return footer[0].role === 'subtotal' ? end : 0;
-}
-
-/** The last row that passes for goods but bears the sum of those above it. */
-function unlabelledTotal(list: readonly Entry[]): Entry | undefined {
-  let found: Entry | undefined;
-  let [sum, count] = [0, 0];
-  for (const entry of list) {
-    const isUnclear =
-      !isName(entry.label) ||
-      entry.cells.some(cell => cell.confidence < CLEARLY_READ);
-    if (
-      isPriced(entry) &&
-      entry.amount === sum &&
-      (isUnclear || count >= BEYOND_CHANCE)
-    ) {
-      found = entry;
-    }
-    if (isPriced(entry) || (entry.amount ?? 0) < 0) {
-      sum += entry.amount ?? 0;
-      count += 1;
-    }
-  }
-  return found;
+  return last;
 }
 
 function cut(entries: readonly Entry[]): Sections {
-  const end = endOfList(entries);
+  const start = entries.findIndex(entry => isPriced(entry) || entry.rate);
+  const open = takeWhile(
+    entries,
+    ({ role, amount }, at) =>
+      at < start || amount === null || amount < 0 || !CLOSING.includes(role),
+  ).length;
+  const end = open + toLastSubtotal(entries.slice(open));
   return { list: entries.slice(0, end), footer: entries.slice(end) };
 }
 
-/**
- * The places where the goods may end, likeliest first: where the labels say,
- * at a total whose label was misread, or past a product named like a total.
- */
+/** The last row that passes for goods but bears the sum of those above it. */
+function unlabelledTotal({ list, footer }: Sections): Entry[] {
+  const labelled = footer.find(isTotal)?.amount ?? 0;
+  let sum = 0;
+  return list
+    .filter(entry => isPriced(entry) || (entry.amount ?? 0) < 0)
+    .filter(({ amount, label, cells }, rowsAbove) => {
+      const bearsSum = amount === sum && labelled < sum * 1.5;
+      sum += amount ?? 0;
+      // Under one or two items, the next may cost as much by chance.
+      const signs = [
+        !isName(label) || !cells.every(isClear),
+        footer.length > 0,
+      ];
+      return bearsSum && rowsAbove + signs.filter(Boolean).length >= 3;
+    })
+    .slice(-1);
+}
+
+/** The ways to tell the goods from the rest, likeliest first. */
 export function waysToCut(entries: readonly Entry[]): Sections[] {
+  function recast(rows: readonly Entry[], role: Role): Sections[] {
+    const chosen = new Set(rows);
+    return chosen.size === 0
+      ? []
+      : [cut(entries.map(row => (chosen.has(row) ? { ...row, role } : row)))];
+  }
+
   const asLabelled = cut(entries);
-  const recast = (target: Entry | undefined, role: Role) =>
-    target
-      ? [
-          cut(
-            entries.map(entry =>
-              entry === target ? { ...entry, role } : entry,
-            ),
-          ),
-        ]
-      : [];
+  const { list, footer } = asLabelled;
+  const uncharged = list.filter(
+    ({ role, amount }) => amount && NOT_CHARGED.includes(role),
+  );
   return [
     asLabelled,
-    ...recast(unlabelledTotal(asLabelled.list), 'subtotal'),
-    ...recast(asLabelled.footer[0], 'goods'),
+    ...recast(unlabelledTotal(asLabelled), 'subtotal'),
+    // A product may be named in the till's words, as a `VISA GIFT CARD` is.
+    ...recast(list.some(isPriced) ? footer.slice(0, 1) : [], 'goods'),
+    ...recast(uncharged, 'goods'),
+    // A number in the shop's address may pass for an amount.
+    { list: takeRightWhile(list, ({ role }) => role !== 'field'), footer },
   ];
 }

@@ -38,7 +38,7 @@ export const SURE_WORDS: Partial<Record<Sense, string>> = {
 
 /** Words that count only among their own kind: `COLGATE TOTAL` is a product. */
 export const COMMON_WORDS: Partial<Record<Sense, string>> = {
-  total: `total totl ttl tot balance bal due amount amt payable pay items summe
+  total: `total totl ttl tot balance bal due amount amt payable pay items net nett summe
     gesamt zahlen totaal totale importe montant jumlah รวม สุทธิ ทั้งหมด`,
   charge: `service svc charge chg tip round adj adjustment
     เซอร์วิส ชาร์จ`,
@@ -52,11 +52,12 @@ export const COMMON_WORDS: Partial<Record<Sense, string>> = {
   field: `date time table order check bill guests pax server till register store
     phone trans queue โทร โต๊ะ เวลา บิล คิว ลูกค้า`,
   department: `grocery groceries produce deli dairy bakery baked meat seafood
-    frozen chilled household beverages liquor apparel general merchandise`,
+    frozen chilled household beverages liquor apparel general merchandise
+    item สินค้า รายการ`,
   qualifier: `incl inc including included includes inclusive excl excluding
     exclusive with before after ก่อน หลัง`,
-  filler: `item qty quantity price unit each description desc code number count
-    sale sales sold net nett grand final purchase goods value weight the for and
+  filler: `qty quantity price unit each description desc code number count
+    sale sales sold grand final purchase goods value weight the for and
     you your today member club instant redeemed rate eur usd gbp cad aud thb baht
-    ยอด เงิน จำนวน สินค้า รายการ ราคา มูลค่า ชิ้น หน่วย บาท สมาชิก พิเศษ`,
+    ยอด เงิน จำนวน ราคา มูลค่า ชิ้น หน่วย บาท สมาชิก พิเศษ`,
 };

@@ -1,0 +1,123 @@
+import type { TextLine } from '../../types/recognition';
+import { readReceipt } from './readReceipt';
+import {
+  LETTER,
+  print,
+  read,
+  ROW_PITCH,
+  SHOPPER,
+  summary,
+  turn,
+} from './tillRoll.test.helper';
+
+const RECEIPT = `Corner Mart
+21/03/2026 09:14
+TWINE               £4.00
+PLUMS
+0.5 kg @ £3.00/kg   £1.50
+SEEDS               £2.50
+LABELS              £1.20
+TOTAL               £9.20
+VISA ********4417   £9.20`;
+const ITEMS = [
+  'TWINE 4.00',
+  'PLUMS [0.5 kg] 1.50',
+  'SEEDS 2.50',
+  'LABELS 1.20',
+];
+const PLUMS_BOX = {
+  x: 0,
+  y: 3 * ROW_PITCH,
+  width: 25 * LETTER.width,
+  height: ROW_PITCH + LETTER.height,
+};
+
+const itemsIn = (lines: TextLine[]) =>
+  readReceipt(lines, SHOPPER).items.map(summary);
+
+test('reads the header, the items and the total', () => {
+  const { items, ...rest } = read(RECEIPT);
+  expect(items.map(summary)).toEqual(ITEMS);
+  expect(rest).toEqual({
+    merchant: 'Corner Mart',
+    date: '2026-03-21',
+    currency: 'GBP',
+    total: '9.20',
+    check: [],
+  });
+});
+
+test('what is not there is null and marked', () => {
+  expect(readReceipt([], SHOPPER)).toEqual({
+    merchant: null,
+    date: null,
+    currency: null,
+    total: null,
+    items: [],
+    check: ['merchant', 'date', 'currency'],
+  });
+});
+
+test.each([
+  ['TWINE  $4.00', [], 'USD', true],
+  ['TWINE  $4.00', ['CAD'], 'CAD', false],
+  ['TWINE  RM4.00', [], 'MYR', false],
+  ['เชือก  40.00 บาท', [], 'THB', false],
+  ['เชือก  40.00', ['THB'], null, true],
+])('%s, for a shopper with %j, is in %s', (text, currencies, code, marked) => {
+  const { currency, check } = read(text, { currencies });
+  expect([currency, check.includes('currency')]).toEqual([code, marked]);
+});
+
+test("an item's box holds its own rows and no others", () => {
+  expect(read(RECEIPT).items[1].box).toEqual(PLUMS_BOX);
+});
+
+test("an item's box turns with the photo", () => {
+  const { items } = readReceipt(turn(print(RECEIPT), 1.4), SHOPPER);
+  const [{ box }] = turn([{ text: '', box: PLUMS_BOX }], 1.4);
+  for (const [key, value] of Object.entries(box)) {
+    expect(items[1].box).toHaveProperty(key, expect.closeTo(value));
+  }
+});
+
+test('a card number is never taken for a name', () => {
+  const { items } = read('ACORN PLUS XXXXXXXX4417\n2 @ 2.00    4.00');
+  expect(items).toMatchObject([{ name: null, box: { y: ROW_PITCH } }]);
+});
+
+test.each([-0.6, 0.6])(
+  'amounts that curl %d of a row away keep their names',
+  rows => {
+    const curled = print(RECEIPT).map(({ text, box }) => {
+      const lift = rows * ROW_PITCH * Math.min(1, 2 - box.y / (4 * ROW_PITCH));
+      return { text, box: { ...box, y: box.y + (box.x > 0 ? lift : 0) } };
+    });
+    expect(itemsIn(curled)).toEqual(ITEMS);
+  },
+);
+
+test('print along the margin and specks are passed over', () => {
+  const margin = { x: -90, y: 100, width: 160, height: 14, angle: Math.PI / 2 };
+  const speck = { x: 100, y: 2 * ROW_PITCH + 8, width: 5, height: 5 };
+  const lines = [
+    ...print(RECEIPT),
+    { text: 'Save 5.00 today', box: margin },
+    { text: 'abc', box: speck },
+  ];
+  expect(itemsIn(lines)).toEqual(ITEMS);
+});
+
+test('columns of flags, and figures short of the amounts, are left out', () => {
+  const text = `PLASTERS    HMRJ          3.29
+  ELIGIBLE 3.29
+COMB        22%           1.10`;
+  expect(itemsIn(print(text))).toEqual(['PLASTERS 3.29', 'COMB 1.10']);
+});
+
+test('unclear print is marked unless it adds up', () => {
+  const unclear = (text: string) =>
+    print(text).map(line => ({ ...line, confidence: 0.5 }));
+  expect(itemsIn(unclear('TWINE  4.00'))).toEqual(['TWINE 4.00 check amount']);
+  expect(itemsIn(unclear('TWINE  4.00\nTOTAL  4.00'))).toEqual(['TWINE 4.00']);
+});
