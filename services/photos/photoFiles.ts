@@ -1,7 +1,8 @@
 import { Images } from 'react-native-nitro-image';
 import type { Photo, PhotoFiles } from '../../types/photos';
 import { FOLDERS } from '../files/folders';
-import { cropRegion, levelledRegion } from './cropRegion';
+import { cropRegion } from './cropRegion';
+import { levelledRegion, uprightRegion } from './levelling';
 import { cropped, resized, savePhoto, uriIn } from './savePhoto';
 import { shrinkToPixels } from './shrinkToPixels';
 
@@ -15,12 +16,14 @@ const nameOf = ({ uri }: Photo) => uri.slice(uri.lastIndexOf('/') + 1);
 
 export const photoFiles: PhotoFiles = {
   async crop(photo, box) {
-    const { region } = cropRegion(box, photo);
+    const region = cropRegion(box, photo);
+    const upright = uprightRegion(region, photo);
     const tilt = ((box.angle ?? 0) * 180) / Math.PI;
     return savePhoto(scratch, await load(photo), [
-      image => cropped(image, region),
+      image => cropped(image, upright),
       image => image.rotateAsync(-tilt),
-      image => cropped(image, levelledRegion(box, region, image)),
+      // Around a tilted row lie other rows, which can hold card digits.
+      image => cropped(image, levelledRegion(region, upright, image)),
     ]);
   },
 
