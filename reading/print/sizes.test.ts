@@ -9,6 +9,8 @@ test.each([
   ['500gr', 1, 500, 'g'],
   ['500-g-Packung', 1, 500, 'g'],
   ['1/2 gal', 1, 0.5, 'gal_us'],
+  ['HALF GALLON', 1, 0.5, 'gal_us'],
+  ['Eggs, dozen', 1, 12, 'item'],
   ['½ lb', 1, 0.5, 'lb'],
   ['6 x 33 cl', 6, 330, 'ml'],
   ['6/330ml', 6, 330, 'ml'],

@@ -46,11 +46,15 @@ const FORMS = [
   ),
   form(`(?:pack of|${THAI_PACK}) ?${COUNT}${COUNT_END}`, 'value'),
   form(`${START}${MEASURE}`, 'value', 'word'),
+  form('(?<!/|per )\\b(half )?(dozen|gallon|gal)\\b', 'value', 'word'),
 ];
 
-/** `1/2` and `½` as `0.5`. Other numbers stay as they are. */
+/** `1/2`, `½` and `half` as `0.5`. Other numbers stay as they are. */
 function withoutFraction(value: string): string {
-  const [above, below] = value.normalize('NFKC').split(/[/⁄]/);
+  const [above, below] = value
+    .replace(/half/i, '½')
+    .normalize('NFKC')
+    .split(/[/⁄]/);
   return below ? String(Number(above) / Number(below)) : value;
 }
 
@@ -61,7 +65,7 @@ function readMatch(
 ): PrintedSize | null {
   const {
     count = '1',
-    value,
+    value = '1',
     word = 'pack',
   } = zipObject(captures, match.slice(1));
   const printed = readUnit(word, currency);

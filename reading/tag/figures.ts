@@ -51,7 +51,7 @@ const SPELLINGS: readonly [RegExp, string][] = [
   // $2 65, also among words
   [new RegExp(`([$£€฿]\\d{1,4}) (${CENTS})`, 'i'), '$1.$2'],
   // 2 65, 2:65 and 2'65
-  [only(`(${LEAD}\\d{1,4})[ :'·](${CENTS}\\D*)`), '$1.$2'],
+  [only(`(${LEAD}(?!0\\d)\\d{1,4})[ :'·.,]{1,2}(${CENTS}\\D*)`), '$1.$2'],
   // 1 265,00
   [only(`(${LEAD}\\d\\d?) (\\d{3}(?:[.,:][\\d-]+)?(?: ?${MARK})?)`), '$1$2'],
   // -.65
@@ -115,7 +115,7 @@ const respell = (text: string): string =>
     lowerSuperscripts(text),
   );
 
-const PRICE_OR_WEIGHT = /^(\d+[., ]?\d\d) ?(lb|kg)\.?$/i;
+const PRICE_OR_WEIGHT = /^((?:\d+[., ]?|\.)\d\d) ?(lb|kg)\.?$/i;
 
 /** `2.49 lb` is a weight in small print, and a price in the largest. */
 const asPricePerWeight = (text: string): string =>

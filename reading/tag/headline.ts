@@ -105,11 +105,11 @@ const dwarfs = (line: TagLine, price: Price): boolean =>
 
 /** Whether it may have been chosen only because the real price was missed. */
 export function mayBeSmallPrint(price: Price, tag: Tag): boolean {
-  const { mark, figure, role } = price;
+  const { mark, figure, role, per } = price;
   const speaksForItself =
     (mark !== null || figure.endsWith('-') || role === 'today') &&
     role !== 'regular' &&
-    !isByMeasure(price);
+    !per;
   return (
     role === 'unit' ||
     isNotAsked(role) ||

@@ -60,6 +60,9 @@ function comesNext(last: TagLine, next: TagLine): boolean {
     : gapDown(last, next) < 0.7 * height && indent < height;
 }
 
+const startsWithSize = ({ sizes, wording }: TagLine): boolean =>
+  sizes.some(({ start }) => start === 0 || !wording);
+
 const endsInSize = ({ sizes, text }: TagLine): boolean =>
   sizes.some(({ end }) => end >= text.length - 1);
 
@@ -69,7 +72,7 @@ const followsSize = (line: TagLine, { lines }: Tag): boolean =>
     above =>
       centreY(above) < line.y &&
       comesNext(above, line) &&
-      (endsInSize(above) || (above.wording && line.sizes[0]?.start === 0)),
+      (endsInSize(above) || (above.wording && startsWithSize(line))),
   );
 
 function paragraphsOf(tag: Tag): Paragraph[] {
@@ -119,14 +122,16 @@ function placing(area: Rect, height: number, price: Rect): number {
 function weightOf(paragraph: Paragraph, tag: Tag, price?: Rect): number {
   const area = enclose(paragraph);
   const height = meanBy(paragraph, line => line.height);
-  const isBesideSize = tag.lines.some(
-    line => line.sizes.length > 0 && gapBetween(line, area) < height,
+  const leadsToSize = tag.lines.some(line =>
+    paragraph.includes(line)
+      ? line.sizes.length > 0
+      : startsWithSize(line) && gapBetween(line, area) < height,
   );
   return (
     height *
     Math.sqrt(Math.min(countLetters(textOf(paragraph)), FULL_NAME)) *
     meanBy(paragraph, line => line.confidence) *
-    (isBesideSize ? 1.5 : 1) *
+    (leadsToSize ? 1.5 : 1) *
     (followsSize(paragraph[0], tag) ? 0.4 : 1) *
     (price ? placing(area, height, price) : 1)
   );

@@ -47,11 +47,15 @@ const isCaption = ({ text, labels, wording }: TagLine): boolean =>
   labels.length > 0 && !wording && !/\d/.test(blankOut(text, labels));
 
 function reaches(caption: TagLine, price: Price): boolean {
-  const { line } = price;
+  const { line, stated } = price;
+  const addsSomething = Object.keys(termsOf(caption.labels)).some(
+    term => !(term in stated),
+  );
   const isTableRow =
     shareRow(caption, line) && line.height < 2 * caption.height;
   const reach = caption.height * (isTableRow ? ROW_REACH : LABEL_REACH);
   return (
+    addsSomething &&
     (looksLikeMoney(price) || line.height > caption.height) &&
     gapBetween(caption, line) <= reach
   );

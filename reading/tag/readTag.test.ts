@@ -138,6 +138,12 @@ describe('the amount', () => {
     expect(guess?.check).not.toContain('amount');
   });
 
+  test.each(['$4.2', '$4.255'])('is marked when it is printed as %s', text => {
+    expect(read(stack('Green tea 40 g', `^${text}`))?.check).toEqual([
+      'amount',
+    ]);
+  });
+
   test('is whole on a Thai tag with no mark', () => {
     expect(read(stack('ชาเขียว 40 กรัม', '^175'))).toMatchObject({
       amount: '175.00',
@@ -371,6 +377,14 @@ describe('the name', () => {
       amount: '2.10',
       check: [],
     });
+  });
+
+  test('is not a larger slogan above it', () => {
+    const lines = [
+      at('Big Value', 20, -34, 32),
+      ...stack('Plain flour 1kg', '^£2.10'),
+    ];
+    expect(read(lines)?.name).toBe('Plain flour');
   });
 
   test('may stand under the price', () => {

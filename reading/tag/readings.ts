@@ -28,14 +28,18 @@ const perhaps = (...minors: number[]): Readings => ({
 
 /** `265` is 2.65 with raised cents in most of the world, and ฿265 in Thailand. */
 export function readingsOf(
-  { minor, figure, mark, count }: Price,
+  { minor, figure, mark, pointed, count }: Price,
   tag: Tag,
 ): Readings {
   const currency = tag.currency?.code ?? (tag.isThai ? 'THB' : '');
   const [whole, inCents] = [minor, Number(figure)];
-  // A separator, the `p` of `99p` or the currency has placed the point.
-  if (/\D/.test(figure) || whole === inCents || decimalsOf(currency) !== 2) {
+  // The `p` of `99p` places the point too, and so does a currency without cents.
+  if (pointed || whole === inCents || decimalsOf(currency) !== 2) {
     return surely(minor);
+  }
+  if (/\D/.test(figure)) {
+    // `1.9` and `1.999` are likely to have lost or gained a digit.
+    return /,\d{3}$/.test(figure) ? surely(minor) : perhaps(minor);
   }
   if (PRICED_WHOLE.test(currency)) {
     return MAY_HOLD_SATANG.test(figure)

@@ -24,7 +24,7 @@ export const ROLE_WORDS: Readonly<Record<Role, string>> = {
     'ord\\.? ?pris|(?:ราคา)?ปกติ',
   ),
   member: words(
-    'members?|\\w*card|club|loyalty|rewards?|coupon|(?:ราคา)?สมาชิก',
+    'members?|\\w*card|club|loyalty|rewards?|coupon|when you buy \\d+|(?:ราคา)?สมาชิก',
   ),
   today: words(
     'now|only|sale|special|you ?pay|(?:retail|sell|item|total|your|our) ?price',
@@ -64,7 +64,7 @@ const SALES_WORD = new RegExp(
   [
     ...Object.values(ROLE_WORDS),
     words(
-      'new|low(?:er)?|every ?day|clearance|reduced|deal|promo(?:tion)?|bargain',
+      'new|low(?:er)?|every ?day|clearance|reduced|rollback|deal|promo(?:tion)?|bargain',
       'buy|get|any|mix|match|you|when|with|for|or|and|per|plus|tax|vat|incl?',
       'net|wt|weight|size|item|unit|retail|instant|ends',
       'aktion|angebot|oferta|offerta|tilbud',
