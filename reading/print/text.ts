@@ -26,6 +26,10 @@ export const anyOf = (words: readonly string[]): string =>
     .map(escapeRegExp)
     .join('|')})`;
 
+/** A pattern that has to match the whole text, in any case. */
+export const wholly = (source: string): RegExp =>
+  new RegExp(`^(?:${source})$`, 'i');
+
 export const spanOf = (match: RegExpExecArray): Span => ({
   start: match.index,
   end: match.index + match[0].length,

@@ -1,5 +1,5 @@
 import type { CurrencyCode, Unit } from '../../types/records';
-import { LATIN, THAI } from './text';
+import { LATIN, THAI, wholly } from './text';
 
 /** What a printed word measures: `cl` is 10 of `ml`. */
 export interface PrintedUnit {
@@ -43,7 +43,7 @@ const SPELLINGS: readonly [pattern: string, Meaning, times?: number][] = [
 ];
 
 const MATCHERS = SPELLINGS.map(([pattern, meaning, times = 1]) => ({
-  whole: new RegExp(`^(?:${pattern})$`, 'i'),
+  whole: wholly(pattern),
   meaning,
   times,
 }));

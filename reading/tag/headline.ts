@@ -55,10 +55,8 @@ function singleBeside(
       price =>
         looksLikeMoney(price) &&
         !isByMeasure(price) &&
-        price.role !== 'unit' &&
-        price.role !== 'regular' &&
-        !isNotAsked(price.role) &&
-        (price.count ?? 1) === 1 &&
+        (price.role ?? 'today') === 'today' &&
+        !price.count &&
         price.minor < total &&
         price.minor >= Math.floor(total / count),
     ),

@@ -17,6 +17,7 @@ export interface Pack {
   contested: boolean;
 }
 
+const MOST_SIZES = 8;
 /** Further from the name than this, in its own heights, it may be a packet's. */
 const SIZE_REACH = 8;
 
@@ -36,7 +37,8 @@ export function printedPacks(tag: Tag, name: Rect): Pack[] {
     .flatMap(line => {
       const contested = gapBetween(line, name) > SIZE_REACH * line.height;
       return line.sizes.map(size => ({ ...size, line, contested }));
-    });
+    })
+    .slice(0, MOST_SIZES);
   const [counts, [measure, ...otherMeasures]] = partition(
     printed,
     ({ size }) => size.unit === 'item',

@@ -13,6 +13,8 @@ export interface Price extends PrintedAmount, Terms {
   stated: Terms;
 }
 
+/** Prices are checked against each other, and no tag has more than this. */
+const MOST_PRICES = 24;
 /** How far a label can stand from its amount, in its own heights. */
 const LABEL_REACH = 1.5;
 /** In a table, it can stand further off along its row. */
@@ -66,9 +68,12 @@ const distance = (a: Rect, b: Rect): number =>
   gapBetween(a, b) +
   Math.hypot(centreX(a) - centreX(b), centreY(a) - centreY(b)) / 4;
 
-/** Every amount on a tag, each with its labels. */
+/** The amounts on a tag, largest print first, each with its labels. */
 export function findPrices(lines: readonly TagLine[]): Price[] {
-  const prices = lines.flatMap(pricesOn);
+  const prices = lines
+    .flatMap(pricesOn)
+    .sort((a, b) => b.line.height - a.line.height)
+    .slice(0, MOST_PRICES);
   const captions = lines.filter(isCaption).map(caption => ({
     labels: caption.labels,
     owner: minBy(

@@ -22,10 +22,7 @@ function amountOf(minor: number, { currency }: Tag): Decimal | null {
 }
 
 function otherAmounts({ minor, alternatives }: Offer, tag: Tag): Decimal[] {
-  const printed = tag.prices
-    .filter(looksLikeMoney)
-    .sort((a, b) => b.line.height - a.line.height)
-    .map(price => price.minor);
+  const printed = tag.prices.filter(looksLikeMoney).map(price => price.minor);
   const others = uniq([...alternatives, ...printed]).filter(
     other => other !== minor,
   );

@@ -3,7 +3,7 @@ import type { Price } from './prices';
 import type { Tag } from './tag';
 
 /** What a figure can mean, when its cents may have been raised or left out. */
-export interface Readings {
+interface Readings {
   /** In minor units, likeliest first. */
   minors: number[];
   /** Whether the second is too likely for the first to pass unchecked. */

@@ -6,14 +6,16 @@ import { findCurrency, type PrintedCurrency } from '../print/currency';
 import { levelPage } from '../print/page';
 import { centreY } from '../print/rects';
 import { hasThai } from '../print/text';
-import { mendFigures } from './figures';
+import { joinPieces } from './pieces';
 import { findPrices, type Price } from './prices';
+import { respellPrices } from './spellings';
 import { takeApart, type TagLine } from './tagLines';
 
 /** All that is printed on a tag, before any choice is made among it. */
 export interface Tag {
   /** From top to bottom. */
   lines: TagLine[];
+  /** From the largest print to the smallest. */
   prices: Price[];
   currency: PrintedCurrency | null;
   /** The shopper's, which hints at where a tag with no mark hangs. */
@@ -33,7 +35,7 @@ export function surveyTag(
   const tallest = [...recognised]
     .sort((a, b) => b.box.height - a.box.height)
     .slice(0, MOST_LINES);
-  const printed = mendFigures(levelPage(tallest).lines);
+  const printed = respellPrices(joinPieces(levelPage(tallest).lines));
   const texts = printed.map(({ text }) => text);
   const currency = findCurrency(texts, currencies);
   const lines = printed

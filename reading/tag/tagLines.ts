@@ -22,7 +22,7 @@ const NOT_MONEY = new RegExp(`${DATE}|${CODE}|${FREE_EXTRA}`, 'gi');
 /** Item numbers, and the brackets and words that led to what was taken out. */
 const LEFTOVERS =
   /#\d{3,}|\d{5,}|\([\d ./]*\)|(ราคา|ขนาด|net wt\.?)(?= {2})| [.,/](?= )/gi;
-const LOOSE_ENDS = /^[ !-')-/:-@|·•]+|[ "#$&-(*,-/:-@|·•]+$/g;
+const LOOSE_ENDS = /^[-\s.,:;"'*/<=>|·•)+]+|[-\s.,:;"'*/<=>|·•(]+$/g;
 
 /** Fewer letters than this are a flag, or a mark that was misread. */
 const SHORTEST_WORD = 3;
