@@ -1,5 +1,6 @@
 import type { CurrencyCode } from '../../types/records';
 import { MARK } from '../print/currency';
+import { SOLD_BY } from './labels';
 import { explains, inMinorUnits, measureAt, valueOf, type Rate } from './rates';
 
 interface Column {
@@ -8,10 +9,10 @@ interface Column {
   hasDecimals: boolean;
 }
 
-const NUMBER = `(?:${MARK} ?)?\\d{1,5}(?:[.,]\\d{1,3}){0,2}%?`;
-/** The numbers that end a text, with the short words and flags among them. */
+const NUMBER = `${MARK}?\\d{1,5}(?:[.,]\\d{1,3}){0,2}%?`;
+/** The numbers that end a text, with the units and flags among them. */
 const COLUMNS = new RegExp(
-  `(?<!\\S)${NUMBER}(?: +(?:${NUMBER}|[^\\s\\d]{1,4})){0,7} *$`,
+  `(?<!\\S)${NUMBER}(?: +(?:${NUMBER}|${MARK}|[a-z*@=]|[sz]r)|(?: +|(?<=\\d))${SOLD_BY}){0,7} *$`,
   'i',
 );
 

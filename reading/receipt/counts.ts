@@ -1,5 +1,4 @@
-import { UNIT } from '../print/units';
-import { labelIn } from './labels';
+import { labelIn, SOLD_BY } from './labels';
 import { isWorkedOut, type Purchase } from './purchases';
 import { countAt } from './rates';
 
@@ -12,14 +11,14 @@ export interface Count {
 
 /** `2 x`, `2 QTY`, `2 :`, `(2)` and `x2` can only be counts. */
 const SIGNED = [
-  /^([1-9]\d{0,2}) *(?:[x×](?= +\D|[ก-๛]|$)|qty|[:@])/i,
+  /^([1-9]\d{0,2}) *(?:[x×](?= +\D|\D{3}|$)|qty|[:@])/i,
   /^\(([1-9]\d?)\)/,
   /(?<=\D) (?:[x×]|qty:?) ?([1-9]\d?)$/i,
   / ([1-9]\d?) ?[x×]$/i,
 ];
 /** A bare number at either end of a label may also be part of the name. */
 const LEADING = new RegExp(
-  `^([1-9]\\d?)(?:[.,]0*)?(?: {2,}| (?!%|${UNIT}))`,
+  `^([1-9]\\d?)(?:[.,]0*)?(?: {2,}| (?!%|${SOLD_BY}))`,
   'i',
 );
 const TRAILING = /(?:^| )([1-9]\d?)$/;

@@ -17,7 +17,7 @@ const FLAGS = /^[^\s\d%/]{0,4}\d?(?: +(?:[^\s\d%/]{1,4}\d?|\d)){0,3} *$/;
 /** `1.25L` is a size, but the letters of `1.25 L` and `1.25G` are tax flags. */
 const MEASURED = new RegExp(`^(?! ?g\\b| l\\b| ?st\\b) ?${UNIT}`, 'i');
 /** The start of `2/5.00`, which is an offer and not what was paid. */
-const DEAL = /\d ?\/ ?$/;
+const DEAL = /\d ?(?:\/|\/?for) ?$/i;
 
 export function findEnding(
   text: string,

@@ -23,7 +23,8 @@ export interface Entry extends Row {
 const CARD_NUMBER = /[*x#•]{4}[ -]*\d{4}(?![.,]?\d)/i;
 const DAY_OR_HOURS =
   /\b\d\d?([/.-])\d\d?\1(?:\d\d){1,2}\b|\b\d\d?:\d\d\b|\d\.[03]0 ?(?:- ?\d\d\.[03]0|[ap]m\b)/i;
-const SAVING_AFTER_AMOUNT = /(\d[.,]\d\d\D{0,4}) (?:you )?saved? .*/i;
+/** A remark with a figure of its own, after the one that matters. */
+const AFTERWORD = /(\d[.,]\d\d\D{0,4}) (?:(?:you )?saved?|tare) .*/i;
 /** Some tills print the tax and the total on one row. */
 const BEFORE_SECOND_LABEL = /(?<=[.,]\d\d) +(?=bal|tot)/i;
 
@@ -71,7 +72,7 @@ function readEntry(
   currency: CurrencyCode | null,
   notation: Notation,
 ): Entry {
-  const text = row.text.replace(SAVING_AFTER_AMOUNT, '$1');
+  const text = row.text.replace(AFTERWORD, '$1');
   const { words, ...figures } = findFigures(text, currency, notation);
   const label = labelIn(words);
   const role = roleOfRow(text, isName(label) ? label : words);

@@ -1,22 +1,34 @@
 import { LATIN, THAI } from '../print/text';
+import { PIECE, THAI_PACK, THAI_PIECE, UNIT } from '../print/units';
+
+/**
+ * The source of a pattern for what a till counts or weighs in. It leaves out
+ * the pieces that are goods themselves, as in `2 Eggs`.
+ */
+export const SOLD_BY =
+  `(?:(?!${PIECE})${UNIT}|${THAI_PIECE}|${THAI_PACK}` +
+  `|(?:each|ea|units?|pcs?|pack|pkt?|btl|box|set|nos|stk?)(?![${LATIN}]))`;
 
 const NAME = new RegExp(
-  `[${LATIN}]{3}|[${LATIN}]{2}\\W+[${LATIN}]{2}|[${THAI}]{2}`,
+  `[${LATIN}][${LATIN}&][${LATIN}]|[${LATIN}]{2}\\W+[${LATIN}]{2}|[${THAI}]{2}`,
 );
 
-/** What a till prints around a name, in the order in which it is taken off. */
+/** What a till prints around a name, in the order in which it comes off. */
 const CLUTTER = [
-  // A barcode or article number, with the flags that follow it.
+  // A barcode with the flags that follow it, and any other long code.
   /(?<!\S)[^\s\d]?\d{5,}\S{0,2}(?: +[A-Z]{1,2})* *$/,
-  /(?<![^\s)])#?\d{5,}[A-Z]?(?!\S)/g,
-  // A short article number or a department's number.
-  /^ *(?:[A-Z] +)?(?:\d{3,4} +(?!g\b|ml\b)|\d{1,3} ?- (?=\D))/i,
-  // A flag in a column of its own, at either end.
-  /^ *(?:[A-Z] {2,}|WT |[SZ]R ?:|[x×] )/,
-  /(?: {2,}(?:[^\s\dก-๛]{1,2}|[B-DF-HJ-NP-TV-XZ]{3,4}))+ *$/,
+  /(?<![^\s)])[#A-Z]{0,3}(?:\d{5,}|\d[\d-]{5,}\d)(?:-|[A-Z]?(?!\S))/g,
+  // Figures that come to no rate, with no word but their unit.
+  new RegExp(`^[\\d., ]*\\d *${SOLD_BY}[\\d.,*x@ ]*$`, 'i'),
+  // A short article number, or the number of a department or a line.
+  /^[ *]*(?:[A-Z] +)?(?:\d{3,4} (?!g\b|ml\b)|\d{1,3} ?- (?=\D)|\d\d?\. )/i,
+  // Tax flags, at either end.
+  /^ *(?:[A-Z] {2,}|[A-Z] (?=\d )|WT |[SZ]R[ :]|[x×] )/,
+  /(?: {2,}(?:[^\s\dก-๛]{1,2}(?: \W)?|[B-DF-HJ-NP-TV-XZ]{3,4})| <[A-Z]>)+ *$/,
   // A list price or a tax rate.
-  /(?: +\S?\d+[.,]\d\d| {2,}\d[\d.,]*%)+ *$/,
-  /^[\s*^#%>~|:;.,_=+·•-]+|[\s*^#<~|:;,_=@$£€฿("·•-]+$|\.{2,}$/g,
+  /(?: +[^\s\d]?\d+[.,]\d\d| {2,}\d[\d.,]*%)+ *$/,
+  // Bullets, rules and leader dots.
+  /^[\s*^#%&>~|:;.,_=+·•-]+|[\s*^#<~|:;,_=@$£€฿("·•-]+$|\.{2,} *$/g,
 ];
 
 /** The words in a row's text. Two spaces still part its columns. */

@@ -46,7 +46,7 @@ const MENTIONS = [
 const AFTER_NAME =
   / *สาขา.*| *\(\D{0,8}\d{3}.*| (?:store *)?#.*| \d{3}.*|(?<=\S \S+) \d+\b.*/i;
 /** `สาขา Corner Mart สีลม` names the chain in Latin letters, then the branch. */
-const CHAIN_AND_BRANCH = /^สาขา *([ -~]{3,})[ก-๛].*/;
+const CHAIN_AND_BRANCH = /^(?:สาขา)?([ -~]*[a-z]{3}[ -~]*) [ก-๛].*/i;
 
 const nameIn = (text: string): string =>
   tidyName(text.replace(CHAIN_AND_BRANCH, '$1').replace(AFTER_NAME, ''))

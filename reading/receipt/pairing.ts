@@ -21,6 +21,7 @@ const START: Path = { cost: 0 };
 const COST = { drift: 0.2, changeOfDrift: 4, standingAlone: 1.5 };
 /** How many rows above and below a figure could be its own. */
 const REACH = 2;
+const MOST_DRIFT = 1;
 
 const linesBetween = (a: Cell, b: Cell): number =>
   Math.hypot(a.level - b.level, Math.max(0, gapAcross(a, b))) / b.height;
@@ -68,7 +69,11 @@ export function pairUp(
     }
     const near = rows
       .slice(Math.max(0, below - REACH), below + REACH)
-      .filter(row => hasRoomFor(row, figure));
+      .filter(
+        row =>
+          hasRoomFor(row, figure) &&
+          Math.abs(driftFrom(row, figure)) <= MOST_DRIFT,
+      );
     const soFar = paths;
     paths = [...near, undefined].map(row =>
       cheapest(soFar.map(path => extend(path, { figure, row }))),

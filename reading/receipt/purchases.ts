@@ -24,14 +24,15 @@ const hasName = ({ role, label }: Entry): boolean =>
   role !== 'filler' && isName(label);
 
 const isNameAlone = (entry: Entry): boolean =>
-  entry.role === 'goods' &&
+  isAboutGoods(entry) &&
+  hasName(entry) &&
   entry.amount === null &&
-  isName(entry.label) &&
   !/\S{3} ?:/.test(entry.text);
 
-const mayLieWithinItem = ({ role, amount }: Entry): boolean =>
-  role === 'note' ||
-  (amount === null && (role === 'goods' || role === 'filler'));
+const mayLieWithinItem = (entry: Entry): boolean =>
+  entry.role === 'note' ||
+  (entry.amount === null &&
+    (entry.role === 'filler' ? entry.rate !== null : isAboutGoods(entry)));
 
 /** The rows to one side of a row, nearest first, up to the next item's. */
 function beside(list: readonly Entry[], at: number, side: Direction): Entry[] {

@@ -5,7 +5,7 @@ import { MARK } from '../print/currency';
 import { findSizes, type PrintedSize } from '../print/sizes';
 import { LATIN, spanOf, type Span } from '../print/text';
 import { UNIT } from '../print/units';
-import { isName } from './labels';
+import { isName, SOLD_BY } from './labels';
 
 /** How an amount was worked out: `2 @ 1.50`, or `2.31 lb @ 0.58/lb`. */
 export interface Rate extends Span {
@@ -19,20 +19,20 @@ export interface Rate extends Span {
 
 const EACH = `(?:each|ea|units?)(?![${LATIN}])\\.?`;
 const COUNT = `(?<![${LATIN}\\d.,])(?<count>\\d{0,3}[.,] ?\\d{1,3}|\\d{1,4})`;
-const COUNTED = `${COUNT} *(?:(?:(?<unit>${UNIT})\\.?|${EACH}) *)?(?:net *)?`;
+const COUNTED = `${COUNT} *(?:(?<unit>${SOLD_BY})\\.? *)?(?:net *)?`;
 const TIMES = '(?:[@x×*à]|at) *(?:@ *)?';
 /** The start of `2/5.00`, `2 for 5.00` or `1 lb /0.58`. */
 const DEAL = `(?:(?<deal>[1-9]\\d?) *(?:${UNIT} *)?(?:/|for) *)?`;
-const FIGURE = '(?<![\\d.,])(?<price>(?:\\d{1,3},)?\\d{0,6}[.,] ?\\d{2,3})';
+const FIGURE = '(?<![\\d.,])(?<price>(?:\\d{1,3},)?\\d{0,6}[.,] ?\\d{2,4})';
 const PRICE = `(?:${MARK} *)?${FIGURE}(?![\\d%]|${UNIT})(?: ?${MARK}(?! ?\\d))?`;
 const PER = ` *(?:(?:/|per) *(?<lot>100 ?)?(?<per>${UNIT})|(?:/ *)?${EACH})`;
 
 /** The ways to print a rate, the most telling first. */
 const FORMS = [
   `(?:qty:? *|@ *)?${COUNTED}${TIMES}${DEAL}${PRICE}(?:${PER})?`,
-  `${COUNT} *(?<unit>${UNIT}) +(?:\\S +)?${PRICE}${PER}`,
+  `${COUNT} *(?<unit>${SOLD_BY}) +(?:\\S +)?${PRICE}${PER}`,
   `${PRICE} *[x×*] *(?<count>\\d{1,3})(?![\\d.,]| *$)`,
-  `@ *${DEAL}${PRICE}(?:${PER})?`,
+  `[@à] *${DEAL}${PRICE}(?:${PER})?`,
   `${PRICE}${PER}`,
 ].map(source => new RegExp(source, 'i'));
 

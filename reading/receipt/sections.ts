@@ -16,20 +16,27 @@ const NOT_CHARGED: readonly Role[] = ['note', 'field', 'charge', 'payment'];
 export const isTotal = ({ role }: Entry): boolean =>
   role === 'total' || role === 'subtotal';
 
-/** How far the list runs on, where more goods and a new subtotal follow. */
-function toLastSubtotal(rest: readonly Entry[]): number {
-  let last = 0;
-  let hasNewGoods = false;
-  takeWhile(rest, ({ role }) => role !== 'payment' && role !== 'total').forEach(
-    (entry, at) => {
-      hasNewGoods ||= isPriced(entry);
-      if (hasNewGoods && entry.role === 'subtotal') {
-        [last, hasNewGoods] = [at, false];
-      }
-    },
-  );
-  return last;
+/** How far the list runs on past totals that were only the sum so far. */
+function pastRunningTotals(rest: readonly Entry[]): number {
+  const unpaid = takeWhile(rest, ({ role }) => role !== 'payment');
+  let end = 0;
+  let goodsEnd = 0;
+  let soFar: Entry | undefined;
+  unpaid.forEach((entry, at) => {
+    if (isPriced(entry)) {
+      goodsEnd = at + 1;
+    } else if (soFar ? supersedes(entry, soFar) : isTotal(entry)) {
+      // Between a tax and the total, unknown words name another tax.
+      end = soFar || entry.role === 'subtotal' ? goodsEnd : 0;
+      soFar = entry;
+    }
+  });
+  return end;
 }
+
+const supersedes = (later: Entry, earlier: Entry): boolean =>
+  (later.role === 'subtotal' || later.label === earlier.label) &&
+  (later.amount ?? 0) > (earlier.amount ?? 0);
 
 function cut(entries: readonly Entry[]): Sections {
   const start = entries.findIndex(entry => isPriced(entry) || entry.rate);
@@ -38,7 +45,7 @@ function cut(entries: readonly Entry[]): Sections {
     ({ role, amount }, at) =>
       at < start || amount === null || amount < 0 || !CLOSING.includes(role),
   ).length;
-  const end = open + toLastSubtotal(entries.slice(open));
+  const end = open + pastRunningTotals(entries.slice(open));
   return { list: entries.slice(0, end), footer: entries.slice(end) };
 }
 
@@ -54,6 +61,7 @@ function unlabelledTotal({ list, footer }: Sections): Entry[] {
       // Under one or two items, the next may cost as much by chance.
       const signs = [
         !isName(label) || !cells.every(isClear),
+        /total/i.test(label),
         footer.length > 0,
       ];
       return bearsSum && rowsAbove + signs.filter(Boolean).length >= 3;

@@ -20,11 +20,11 @@ export type Sense =
 
 /** Words that no product's name holds. In Thai, they open the row. */
 export const SURE_WORDS: Partial<Record<Sense, string>> = {
-  subtotal: `subtotal subtot subttl subtotaal subtotale zwischensumme
+  subtotal: `subtotal subtot subttl subtotaal subtotale zwischensumme vatable
     ยอดรวม รวมเงิน รวมเป็นเงิน`,
   total: 'ยอดสุทธิ ยอดชำระ รวมทั้งสิ้น รวมสุทธิ',
   charge: `tax taxes vat gst hst pst qst sst tps tvq mwst tva iva btw gratuity
-    rounding surcharge ภาษี ค่าบริการ ปัดเศษ`,
+    rounding surcharge ภาษี ภาษีมูลค่าเพิ่ม ค่าบริการ ปัดเศษ`,
   payment: `mastercard amex interac eftpos contactless promptpay tend tendered
     เงินสด เงินทอน บัตรเครดิต พร้อมเพย์ ทรูวอลเล็ท ทรูมันนี่`,
   discount: `discount discounts coupon coupons cpn promotion promotions markdown
@@ -38,6 +38,7 @@ export const SURE_WORDS: Partial<Record<Sense, string>> = {
 
 /** Words that count only among their own kind: `COLGATE TOTAL` is a product. */
 export const COMMON_WORDS: Partial<Record<Sense, string>> = {
+  subtotal: 'มูลค่า',
   total: `total totl ttl tot balance bal due amount amt payable pay items net nett summe
     gesamt zahlen totaal totale importe montant jumlah รวม สุทธิ ทั้งหมด`,
   charge: `service svc charge chg tip round adj adjustment
@@ -59,5 +60,5 @@ export const COMMON_WORDS: Partial<Record<Sense, string>> = {
   filler: `qty quantity price unit each description desc code number count
     sale sales sold grand final purchase goods value weight the for and
     you your today member club instant redeemed rate eur usd gbp cad aud thb baht
-    ยอด เงิน จำนวน ราคา มูลค่า ชิ้น หน่วย บาท สมาชิก พิเศษ`,
+    ยอด เงิน จำนวน ราคา ชิ้น หน่วย บาท สมาชิก พิเศษ`,
 };
