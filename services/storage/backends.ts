@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the store uses. A value is set whole or not at all. */
+/** The part of AsyncStorage that the store uses. `setItem` is all or nothing. */
 export interface KeyValueBackend {
   getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null>;

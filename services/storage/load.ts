@@ -41,7 +41,7 @@ async function read(
   return { ...(best ?? attempts[0]), keys };
 }
 
-/** Writes nothing. A read that fails rejects: only what was read is judged. */
+/** Writes nothing. A failed read rejects, unless the copy can stand in. */
 export const load = (
   backend: KeyValueBackend,
   folder: RecoveryFolder,

@@ -49,6 +49,8 @@ export function decodePage<C extends Collection>(
   return { key, records, rejects, lost };
 }
 
+const sizeOf = ({ records, lost }: Page) => records.size + lost;
+
 const hasRoom = ({ records, lost }: Page) =>
   records.size < PAGE_SIZE && lost === 0;
 
@@ -85,12 +87,9 @@ export function changePages<C extends Collection>(
     draft.set(record.id, record);
   });
 
-  return pages.flatMap((page, place) => {
-    if (page === before[place]) {
-      return page;
-    }
-    const count = page.records.size + page.lost;
-    const key = freshPageKey(collection, revision, count);
-    return count === 0 ? [] : { ...page, key };
+  drafts.forEach((_, place) => {
+    const key = freshPageKey(collection, revision, sizeOf(pages[place]));
+    pages[place] = { ...pages[place], key };
   });
+  return pages.filter(page => sizeOf(page) > 0);
 }

@@ -43,9 +43,13 @@ export async function readSnapshot(
   let { salvaged } = index;
 
   async function readPage<C extends Collection>(collection: C, key: string) {
-    const text = await backend.getItem(key);
+    const isCopied = files.includes(key);
+    // A corrupt row can make its read fail every time. It counts as blank.
+    const text = await backend
+      .getItem(key)
+      .catch(error => (isCopied ? '' : Promise.reject(error)));
     const own = decodePage(collection, key, text);
-    if (own.lost === 0 || !files.includes(key)) {
+    if (own.lost === 0 || !isCopied) {
       return own;
     }
     const copy = decodePage(collection, key, await folder.read(key));

@@ -144,6 +144,47 @@ describe.each([
   );
 });
 
+describe('a page that the database fails to read', () => {
+  async function deviceWithBadRow() {
+    const { device } = await launchWith(HISTORY);
+    const { getItem } = device.backend;
+    const badKey = keyOf(device.database, 'observations');
+    jest
+      .spyOn(device.backend, 'getItem')
+      .mockImplementation(key =>
+        key === badKey ? Promise.reject(new Error('Corrupt')) : getItem(key),
+      );
+    return device;
+  }
+
+  it('is healed from the recovery copy', async () => {
+    const { store, health } = await launch(await deviceWithBadRow());
+
+    expect(health).toEqual({ state: 'restored' });
+    expect(await store.open()).toEqual({ state: 'whole' });
+    expect(contentsOf(store)).toEqual(await contentsAfter(HISTORY));
+  });
+
+  it('is an error, not a loss, when there is no copy', async () => {
+    const device = await deviceWithBadRow();
+    device.files.clear();
+
+    await expect(launch(device)).rejects.toThrow(StorageError);
+  });
+});
+
+it('copies nothing over the file of a page that it cannot read', async () => {
+  const { device } = await launchWith(HISTORY);
+  device.database.clear();
+  device.files.delete(keyOf(device.files, 'index'));
+  const damagedText = tamper(device.files, 'observations', truncate);
+
+  await (await launch(device)).store.write(NEW_PRICE);
+  await device.settle();
+
+  expect([...device.files.values()]).toContain(damagedText);
+});
+
 it('keeps a rejected entry when the prices around it are deleted', async () => {
   const { device } = await launchWith(historyOf(2));
   device.files.clear();

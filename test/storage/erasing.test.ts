@@ -5,6 +5,7 @@ import { historyOf } from './fixtures';
 import {
   callsOf,
   FAULTS,
+  holdNextFileWrite,
   launch,
   launchWith,
   nothingElse,
@@ -61,16 +62,18 @@ it('refuses a save after a failed deletion, which the next start would erase', a
   await expect(store.write(historyOf(2))).rejects.toThrow(StorageError);
 });
 
+it('reopens as erasing when the recovery folder is broken', async () => {
+  const { device, store } = await launchWith(historyOf(1));
+  jest.spyOn(device.recovery, 'list').mockRejectedValue(new Error('EIO'));
+
+  await expect(store.deleteAll(nothingElse)).rejects.toThrow(StorageError);
+
+  expect((await launch(device)).health).toEqual({ state: 'erasing' });
+});
+
 it('waits for a slow recovery copy, so that no file lands afterwards', async () => {
   const { device, store } = await launchWith();
-  const { write } = device.recovery;
-  let finishWrite = () => {};
-  jest
-    .spyOn(device.recovery, 'write')
-    .mockImplementationOnce(async (name, text) => {
-      await new Promise<void>(resolve => (finishWrite = resolve));
-      await write(name, text);
-    });
+  const finishWrite = holdNextFileWrite(device);
   await store.write(historyOf(1));
   await device.settle();
 

@@ -50,6 +50,19 @@ export async function saveUncopied(device: FakeDevice, change: Change) {
   await device.settle();
 }
 
+/** Keeps the next file from being written until the result is called. */
+export function holdNextFileWrite({ recovery }: FakeDevice) {
+  const { write } = recovery;
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  jest
+    .spyOn(recovery, 'write')
+    .mockImplementationOnce((name, text) =>
+      released.then(() => write(name, text)),
+    );
+  return release;
+}
+
 export const succeeds = (call: Promise<unknown>) =>
   call.then(
     () => true,

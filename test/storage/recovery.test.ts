@@ -6,6 +6,7 @@ import {
   callsOf,
   contentsAfter,
   contentsOf,
+  holdNextFileWrite,
   isTidy,
   launch,
   launchWith,
@@ -38,18 +39,31 @@ describe('the recovery copy', () => {
     );
   });
 
-  it('holds up no save while it hangs', async () => {
+  it('holds up no save while it is slow, and then catches up', async () => {
     const { device, store } = await launchWith();
-    const write = jest
-      .spyOn(device.recovery, 'write')
-      .mockReturnValue(new Promise(() => {}));
+    const finishWrite = holdNextFileWrite(device);
 
     await store.write(HISTORY);
     await device.settle();
     await store.write(NEW_PRICE);
+    expect(device.files.size).toBe(0);
 
-    expect(write).toHaveBeenCalledTimes(1);
-    expect(store.list('observations')).toHaveLength(6);
+    finishWrite();
+    await device.settle();
+    expect(isTidy(device)).toBe(true);
+  });
+
+  it('is not read while it is being written', async () => {
+    const { device, store } = await launchWith();
+    const finishWrite = holdNextFileWrite(device);
+    await store.write(HISTORY);
+    await device.settle();
+
+    const opened = store.open();
+    expect(await callsOf(device, device.settle)).toEqual([]);
+
+    finishWrite();
+    expect(await opened).toEqual({ state: 'whole' });
   });
 
   it('stops neither a start nor a save when its folder is broken', async () => {
