@@ -57,6 +57,7 @@ module.exports = {
   },
   rules: { 'react-native/no-inline-styles': 'error' },
   overrides: [
+    { files: ['test/**'], env: { jest: true } },
     {
       files: SHIPPED.map(part =>
         part.includes('.') ? `./${part}` : `${part}/**`,

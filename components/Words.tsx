@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { usePalette } from '../styles/stylesFor';
 import {
   textStyles,
+  THAI_RUN,
   thaiFontFor,
   thaiLineFor,
   type TextKind,
@@ -14,25 +15,28 @@ interface Props extends TextProps {
   colour?: ColourName;
 }
 
-/** All the app's text, in a font that has its script. */
+/** All the app's text, each script in a font that has it. */
 export function Words({
   kind = 'body',
   colour = 'text',
   style,
+  children,
   ...text
 }: Props): ReactElement {
   const color = usePalette()[colour];
-  const thai =
-    typeof text.children === 'string' && thaiFontFor(text.children, kind);
+  const hasThai = typeof children === 'string' && THAI_RUN.test(children);
   return (
     <Text
       {...text}
-      style={[
-        textStyles[kind],
-        thai && [thai, thaiLineFor(kind)],
-        { color },
-        style,
-      ]}
-    />
+      style={[textStyles[kind], hasThai && thaiLineFor(kind), { color }, style]}
+    >
+      {hasThai
+        ? children.split(THAI_RUN).map((run, place) => (
+            <Text key={place} style={thaiFontFor(run, kind)}>
+              {run}
+            </Text>
+          ))
+        : children}
+    </Text>
   );
 }

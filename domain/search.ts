@@ -1,4 +1,6 @@
+import { LIMITS } from '../constants/limits';
 import { cachePerObject } from './cachePerObject';
+import { shortlist } from './shortlist';
 import { closeness, spell, type Spelling } from './spelling';
 
 export interface Named {
@@ -7,8 +9,6 @@ export interface Named {
 
 const CLOSE_ENOUGH = 0.66;
 const FEWEST_LETTERS_TO_GUESS = 3;
-const PAIRS_TRIED = 12;
-const SHORTLIST = 30;
 
 const spellingOf = cachePerObject((item: Named) => spell(item.name));
 const lettersOfAll = cachePerObject((items: readonly Named[]) =>
@@ -44,7 +44,7 @@ export function suggest<Item extends Named>(
   query: string,
   most: number,
 ): Item[] {
-  const typed = spell(query);
+  const typed = spell(query.slice(0, LIMITS.productName));
   const holding = search(items, query);
   const same = typed.letters ? lettersOfAll(items).indexOf(typed.letters) : -1;
   const found = new Set([
@@ -62,37 +62,10 @@ function closeTo<Item extends Named>(
   if (typed.letters.length < FEWEST_LETTERS_TO_GUESS) {
     return [];
   }
-  return shortlist(typed.letters, items)
+  return shortlist(typed.letters, lettersOfAll(items))
+    .map(at => items[at])
     .map(item => ({ item, score: closeness(typed, spellingOf(item)) }))
     .filter(({ score }) => score >= CLOSE_ENOUGH)
     .sort((a, b) => b.score - a.score)
     .map(({ item }) => item);
-}
-
-/** The names that share the most pairs of letters: cheap enough to try on all. */
-function shortlist<Item extends Named>(
-  typed: string,
-  items: readonly Item[],
-): Item[] {
-  const letters = lettersOfAll(items);
-  const shared = new Uint8Array(items.length);
-  const step = Math.ceil((typed.length - 1) / PAIRS_TRIED);
-  for (let from = 0; from < typed.length - 1; from += step) {
-    const pair = typed.slice(from, from + 2);
-    for (let at = 0; at < letters.length; at++) {
-      if (letters[at].includes(pair)) {
-        shared[at] += step;
-      }
-    }
-  }
-  // Buckets by share of the two lengths, as a sort of thousands would be slow.
-  const buckets: Item[][] = Array.from({ length: 51 }, () => []);
-  shared.forEach((count, at) => {
-    const share = Math.min(1, count / (typed.length + letters[at].length));
-    const bucket = buckets[Math.round(50 * (1 - share))];
-    if (count > 0 && bucket.length < SHORTLIST) {
-      bucket.push(items[at]);
-    }
-  });
-  return buckets.flat().slice(0, SHORTLIST);
 }

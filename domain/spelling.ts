@@ -23,19 +23,16 @@ export function closeness(typed: Spelling, known: Spelling): number {
     const meant = known.words.find(candidate => standsFor(word, candidate));
     return meant === undefined ? [] : [{ word, meant }];
   });
-  const shares = [
+  const ofWords = blend(
     sumBy(pairs, pair => pair.word.length) / typed.letters.length,
     Math.min(1, sumBy(pairs, pair => pair.meant.length) / known.letters.length),
-  ];
-  return Math.max(
-    blend(Math.max(...shares), Math.min(...shares)),
-    closenessOfLetters(typed.letters, known.letters),
   );
+  return Math.max(ofWords, closenessOfLetters(typed.letters, known.letters));
 }
 
-/** One name may hold the other and more, so the better side weighs most. */
-const blend = (better: number, worse: number): number =>
-  0.75 * better + 0.25 * worse;
+/** Joins how much of each name matched. One may hold the other and more. */
+export const blend = (a: number, b: number): number =>
+  0.75 * Math.max(a, b) + 0.25 * Math.min(a, b);
 
 function standsFor(word: string, full: string): boolean {
   if (/\d/.test(full) || word.length < 2) {
@@ -64,7 +61,9 @@ function abbreviates(word: string, full: string): boolean {
 function closenessOfLetters(a: string, b: string): number {
   const [short, long] = a.length <= b.length ? [a, b] : [b, a];
   if (short.length <= LETTERS_PER_SLIP && long.length > short.length) {
-    return 0;
+    // A short Thai word runs on into the next, but `tea` is not in `steak`.
+    const runsOn = !/[a-z\d]/.test(short) && long.includes(short);
+    return runsOn ? blend(1, short.length / long.length) : 0;
   }
   // Line the short one up with the start, and with its own first and last pair.
   const starts = new Set([

@@ -21,9 +21,12 @@ export const textStyles = StyleSheet.create({
 
 export type TextKind = keyof typeof textStyles;
 
+/** Thai, less the baht sign, which Inter has. */
+export const THAI_RUN = /([\u0e01-\u0e3a\u0e40-\u0e5b]+)/;
+
 /** Inter and Manrope have no Thai, and phones fall back to system fonts only. */
 export function thaiFontFor(text: string, kind: TextKind): TextStyle | null {
-  if (!/[ก-ฮ๐-๙]/.test(text)) {
+  if (!THAI_RUN.test(text)) {
     return null;
   }
   const isRegular = textStyles[kind].fontFamily === 'Inter-Regular';

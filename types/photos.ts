@@ -10,7 +10,7 @@ export interface Photo extends Extent {
  * by file name. Removing what is already gone succeeds.
  */
 export interface PhotoFiles {
-  /** A new scratch photo around `box`, given the quarter turn that levels it. */
+  /** A new scratch photo of `box`, turned level. */
   crop(photo: Photo, box: Box): Promise<Photo>;
   discard(photo: Photo): Promise<void>;
   clearScratch(): Promise<void>;

@@ -13,6 +13,8 @@ interface Props extends PropsWithChildren {
   verdict: Verdict;
   merchants: MerchantNames;
   kind: 'price' | 'headline';
+  /** Goes before the reason. */
+  preface?: string;
 }
 
 /** A unit price, its label and the reason, shown and spoken. Children are warnings. */
@@ -20,11 +22,12 @@ export function VerdictSummary({
   verdict,
   merchants,
   kind,
+  preface = '',
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const unitPrice = showUnitPrice(t, verdict.price);
-  const reason = explain(t, verdict, merchants);
+  const reason = preface + explain(t, verdict, merchants);
   useAnnouncement(
     `${unitPrice}. ${t(`prices.label.${verdict.label ?? 'none'}`)}. ${reason}`,
   );

@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function Tools({ services, relaunch }: Props): ReactElement {
-  const { allowed, scene } = useLens();
+  const { scene } = useLens();
   const [loading, setLoading] = useState(false);
 
   async function load(add: () => Promise<void>) {
@@ -62,15 +62,11 @@ export function Tools({ services, relaunch }: Props): ReactElement {
         ))}
       </div>
 
-      <h2>The phone</h2>
-      <label>
-        <input
-          type="checkbox"
-          checked={allowed}
-          onChange={() => useLens.setState({ allowed: !allowed })}
-        />{' '}
-        Allow the camera
-      </label>
+      <h2>Try a refusal</h2>
+      <p>Open settings, in the app, allows it again.</p>
+      <button onClick={() => useLens.setState({ allowed: false })}>
+        Deny the camera
+      </button>
     </>
   );
 }

@@ -4,7 +4,7 @@ import {
   refuseOversized,
 } from '../../services/camera/photoLimit';
 import { cropRegion } from '../../services/photos/cropRegion';
-import type { Rect } from '../../types/geometry';
+import type { Box } from '../../types/geometry';
 import type { Photo, PhotoFiles } from '../../types/photos';
 
 const scratch = new Map<string, Blob>();
@@ -23,20 +23,17 @@ export async function loadPicture(uri: string): Promise<HTMLImageElement> {
 /** Copies part of a picture to a new scratch photo, which drops its metadata. */
 export async function cutOut(
   source: CanvasImageSource,
-  region: Rect,
-  quarterTurns = 0,
+  region: Box,
 ): Promise<Photo> {
-  const size = fitForReading(region);
-  const [width, height] =
-    quarterTurns % 2 ? [size.height, size.width] : [size.width, size.height];
+  const { width, height } = fitForReading(region);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d')!;
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.translate(width / 2, height / 2);
-  context.rotate((quarterTurns * Math.PI) / 2);
-  context.scale(size.width / region.width, size.height / region.height);
+  context.rotate(-(region.angle ?? 0));
+  context.scale(width / region.width, height / region.height);
   context.drawImage(
     source,
     -region.x - region.width / 2,
@@ -67,12 +64,8 @@ const asDataUri = (blob: Blob) =>
 
 export const browserPhotos: PhotoFiles = {
   async crop(photo, box) {
-    const { region, quarterTurns } = cropRegion(box, photo);
-    return cutOut(
-      await createImageBitmap(scratch.get(photo.uri)!),
-      region,
-      quarterTurns,
-    );
+    const pixels = await createImageBitmap(scratch.get(photo.uri)!);
+    return cutOut(pixels, cropRegion(box, photo));
   },
   discard: async ({ uri }) => forget(uri),
   clearScratch: async () => [...scratch.keys()].forEach(forget),

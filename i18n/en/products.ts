@@ -33,6 +33,7 @@ export const products = {
     usual: 'Usual',
     lowest: 'Lowest',
     highest: 'Highest',
+    againstOthers: 'Against your other prices: ',
     near: 'near {{place}}',
     history: 'History',
     historyHint: 'Tap to edit, swipe to delete',

@@ -26,6 +26,7 @@ export function FiguresCard({ product, group }: Props): ReactElement {
   const styles = useProductStyles();
   const { merchants } = useHistory();
   const figures = figuresOf(group);
+  const verdict = judgeSaved(figures.current.observation, product.observations);
 
   function caption(name: keyof typeof figures) {
     const place = showPlace(t, figures[name].observation, merchants);
@@ -48,10 +49,8 @@ export function FiguresCard({ product, group }: Props): ReactElement {
         <View style={layout.spread}>{caption('current')}</View>
         <VerdictSummary
           kind="headline"
-          verdict={judgeSaved(
-            figures.current.observation,
-            product.observations,
-          )}
+          verdict={verdict}
+          preface={verdict.label ? t('products.detail.againstOthers') : ''}
           merchants={merchants}
         />
       </View>

@@ -55,14 +55,12 @@ export function suggestMerchants(
   if (!named && typed.trim() !== '') {
     return matches;
   }
-  const visiting = merchants.ordered
-    .slice(0, 1)
-    .filter(
-      ({ lastUsedAt }) =>
-        Date.now() - Date.parse(lastUsedAt) < TIMING.sameVisit,
-    );
+  const recent = merchants.ordered.slice(0, most + 1);
+  const visiting = recent.find(
+    ({ lastUsedAt }) => Date.now() - Date.parse(lastUsedAt) < TIMING.sameVisit,
+  );
   const lastSeenAt = merchants.get(product?.latest?.merchantId ?? null);
-  return uniq(compact([...visiting, lastSeenAt, ...matches]))
+  return uniq(compact([visiting, lastSeenAt, ...matches, ...recent]))
     .filter(merchant => merchant !== named)
     .slice(0, most);
 }
