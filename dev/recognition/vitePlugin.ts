@@ -22,11 +22,19 @@ export function recognitionAssets(): Plugin {
         exclude: ['onnxruntime-web'],
       },
     }),
-    configureServer({ middlewares }) {
+    configureServer({ middlewares, config }) {
       for (const file of SERVED) {
-        middlewares.use(`/engine/${path.basename(file)}`, (_, response, fail) =>
-          createReadStream(file).on('error', fail).pipe(response),
-        );
+        const url = `/engine/${path.basename(file)}`;
+        const type = file.endsWith('.js')
+          ? 'text/javascript'
+          : 'application/octet-stream';
+        middlewares.use(url, (_, response, fail) => {
+          response.writeHead(200, {
+            ...config.server.headers,
+            'Content-Type': type,
+          });
+          createReadStream(file).on('error', fail).pipe(response);
+        });
       }
     },
   };
