@@ -73,7 +73,7 @@ function weightOf(paragraph: Paragraph, tag: Tag, price?: Rect): number {
       [leadsToSize(paragraph, tag), 1.5],
       [followsSize(paragraph[0], tag), 0.4],
       // A Thai tag repeats the name in English.
-      [tag.isThai && !hasThai(text), 0.6],
+      [tag.isThai && !hasThai(text), 0.5],
     ])
   );
 }
