@@ -8,6 +8,7 @@ import { findPurchases, isWorkedOut, type Purchase } from './purchases';
 import { costAt } from './rates';
 import type { Row } from './rows';
 import { isTotal, waysToCut, type Sections } from './sections';
+import { findSmudged } from './smudges';
 
 /** One way to understand a receipt's sums. Amounts are in minor units. */
 export interface Bill {
@@ -17,8 +18,8 @@ export interface Bill {
   /** Those left on, although their items may have cost less. */
   unsettled: Discount[];
   total: number | null;
-  /** Whether the purchases less the discounts come to the total. */
-  addsUp: boolean;
+  /** What the purchases less the discounts lack to come to the total. */
+  gap: number | null;
 }
 
 const WITH_DECIMALS: Notation = ({ pointed }) => pointed;
@@ -66,7 +67,13 @@ function billsFor(
         sumBy(purchases, one => one.amount) - sumBy(discounts, one => one.off);
       const total = minBy(totals, figure => Math.abs(figure - sum)) ?? null;
       const unsettled = left.filter(({ entry }) => entry.role !== 'saving');
-      return { purchases, discounts, unsettled, total, addsUp: total === sum };
+      return {
+        purchases,
+        discounts,
+        unsettled,
+        total,
+        gap: total && total - sum,
+      };
     }
 
     const among = discountsAmong(list, purchases);
@@ -74,11 +81,20 @@ function billsFor(
     return STILL_TO_COME_OFF.map(comesOff => {
       const [taken, left] = partition(among, comesOff);
       const net = bill([...taken, ...after], left);
-      return net.addsUp && after.every(({ purchase }) => purchase)
+      return net.gap === 0 && after.every(({ purchase }) => purchase)
         ? net
         : bill(taken, [...left, ...after]);
     });
   });
+}
+
+/** The gap stays: a total that supplied an amount can vouch for no other. */
+function withSmudged(bill: Bill, list: readonly Entry[]): Bill {
+  const smudged = findSmudged(list, bill.purchases, bill.gap ?? 0);
+  const byRow = new Map(
+    [...bill.purchases, ...smudged].map(one => [one.priced, one]),
+  );
+  return { ...bill, purchases: list.flatMap(row => byRow.get(row) ?? []) };
 }
 
 /**
@@ -97,11 +113,11 @@ export function readBill(
         ({ purchases, total }) =>
           purchases.length > 0 && (notation !== BARE || total !== null),
       );
-      const balanced = bills.find(bill => bill.addsUp);
+      const balanced = bills.find(({ gap }) => gap === 0);
       if (balanced) {
         return balanced;
       }
-      likeliest ??= bills.at(0);
+      likeliest ??= bills[0] && withSmudged(bills[0], sections.list);
     }
   }
   return likeliest;

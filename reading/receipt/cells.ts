@@ -20,7 +20,8 @@ const TRUST_IN_FLAT = 16;
 const MOST_COLUMNS = 12;
 const FIGURE = /^\D{0,4}[\d,. ]*[.,] ?\d\d\D{0,5}$/;
 
-export const isClear = (line: PrintedLine): boolean => line.confidence >= CLEAR;
+export const isClear = ({ confidence }: { confidence: number }): boolean =>
+  confidence >= CLEAR;
 
 /** Whether it is an amount, with at most a currency mark and a tax flag. */
 export const isFigure = ({ text }: { text: string }): boolean =>

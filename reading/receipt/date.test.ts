@@ -1,6 +1,11 @@
 import { findDate } from './date';
 
-const TODAY = '2026-06-15';
+const dateIn = (texts: string[], currency: string | null, confidence = 1) =>
+  findDate(
+    texts.map(text => ({ text, confidence })),
+    currency,
+    '2026-06-15',
+  );
 
 test.each([
   ['21/03/2026', '2026-03-21'],
@@ -33,7 +38,7 @@ test.each([
   // 3 November has not come yet.
   ['03/11/26', '2026-03-11'],
 ])('%s can only be %s', (text, day) => {
-  expect(findDate([text], null, TODAY)).toEqual({ day, doubtful: false });
+  expect(dateIn([text], null)).toEqual({ day, doubtful: false });
 });
 
 test.each([
@@ -47,7 +52,7 @@ test.each([
   ['CAD', ['03/04/26'], '2026-03-04'],
   ['CAD', ['25/03/14'], '2025-03-14'],
 ])('with %s, %j is likeliest %s', (currency, texts, day) => {
-  expect(findDate(texts, currency, TODAY)).toEqual({ day, doubtful: true });
+  expect(dateIn(texts, currency)).toEqual({ day, doubtful: true });
 });
 
 test.each([
@@ -55,7 +60,7 @@ test.each([
   [['Licence 17/01/19', '21/03/26 09:14'], '2026-03-21'],
   [['03/04/26 09:14', 'Card slip 04 Mar 2026'], '2026-03-04'],
 ])('among %j, the sale was on %s', (texts, day) => {
-  expect(findDate(texts, 'GBP', TODAY)).toEqual({ day, doubtful: false });
+  expect(dateIn(texts, 'GBP')).toEqual({ day, doubtful: false });
 });
 
 test.each([
@@ -68,5 +73,9 @@ test.each([
   '12 MAYO 25',
   '2 MAY 12.50',
 ])('%j holds no day of a sale', text => {
-  expect(findDate([text], null, TODAY)).toBeNull();
+  expect(dateIn([text], null)).toBeNull();
+});
+
+test('a date in unclear print is doubtful', () => {
+  expect(dateIn(['21/03/2026'], null, 0.5)?.doubtful).toBe(true);
 });

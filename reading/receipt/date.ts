@@ -2,7 +2,9 @@ import { maxBy, uniq } from 'es-toolkit/array';
 import { isDay } from '../../domain/days';
 import type { CurrencyCode, Day } from '../../types/records';
 import { THAI } from '../print/text';
+import { isClear } from './cells';
 import { findDates, type PrintedDate } from './dateSpellings';
+import type { Row } from './rows';
 
 /** How the shop's country writes dates. */
 interface Custom {
@@ -67,15 +69,19 @@ function daysMeant(date: PrintedDate, custom: Custom, today: Day): Day[] {
 
 /** The day of the sale, wherever on the receipt it stands. */
 export function findDate(
-  texts: readonly string[],
+  rows: readonly Pick<Row, 'text' | 'confidence'>[],
   currency: CurrencyCode | null,
   today: Day,
 ): { day: Day; doubtful: boolean } | null {
-  const custom = customOf(texts, currency);
-  const dates = texts
-    .flatMap(text =>
+  const custom = customOf(
+    rows.map(row => row.text),
+    currency,
+  );
+  const dates = rows
+    .flatMap(({ text, confidence }) =>
       findDates(text).map(date => ({
         days: daysMeant(date, custom, today),
+        confidence,
         weight:
           Number(OF_THE_SALE.test(text)) -
           2 * Number(OF_SOMETHING_ELSE.test(text)),
@@ -92,6 +98,6 @@ export function findDate(
   );
   return {
     day: (settled ?? best).days[0],
-    doubtful: !settled || best.weight < 0,
+    doubtful: !settled || !isClear(settled) || best.weight < 0,
   };
 }

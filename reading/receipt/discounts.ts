@@ -5,6 +5,7 @@ import { LATIN, THAI } from '../print/text';
 import type { Entry } from './entries';
 import type { Purchase } from './purchases';
 import { roleOf, skeletonOf } from './roles';
+import { isTotal } from './sections';
 
 export interface Discount {
   entry: Entry;
@@ -75,6 +76,7 @@ export function discountsAmong(
     }
     const off = Math.abs(entry.amount ?? 0);
     const { role, amount } = list[at - 1];
+    // `Regular Price 5.99`, then `Savings 1.00-`, under an amount of 4.99.
     const isOffAlready = role === 'note' && amount === above.amount + off;
     return isOffAlready
       ? []
@@ -95,16 +97,18 @@ export function discountsAfter(
   const byAmount = new Map(purchases.map(one => [one.amount, one]));
   const index = createIndex();
   purchases.forEach(index.add);
-  return takeWhile(footer, ({ role }) => role !== 'payment')
-    .filter(isDiscount)
-    .map(entry => {
-      const off = Math.abs(entry.amount ?? 0);
-      const newPrice = findAmounts(entry.label, currency).find(one => one.mark);
-      const purchase = firstToBear(off + 1, [
-        index.namedBy(entry),
-        newPrice && byAmount.get(newPrice.minor + off),
-        purchases.length === 1 ? purchases[0] : undefined,
-      ]);
-      return { entry, off, purchase };
-    });
+  const beforeNextTotal = takeWhile(
+    footer.slice(1),
+    entry => !isTotal(entry) && entry.role !== 'payment',
+  );
+  return beforeNextTotal.filter(isDiscount).map(entry => {
+    const off = Math.abs(entry.amount ?? 0);
+    const newPrice = findAmounts(entry.label, currency).find(one => one.mark);
+    const purchase = firstToBear(off + 1, [
+      index.namedBy(entry),
+      newPrice && byAmount.get(newPrice.minor + off),
+      purchases.length === 1 ? purchases[0] : undefined,
+    ]);
+    return { entry, off, purchase };
+  });
 }

@@ -36,11 +36,11 @@ function packIn(
 
 /** The purchases whose amounts neither the sums nor the print vouch for. */
 function doubtfulIn(bill: Bill): Set<Purchase | undefined> {
-  const { purchases, discounts, unsettled, total, addsUp } = bill;
+  const { purchases, discounts, unsettled, total, gap } = bill;
   const isSound =
     total === null
-      ? purchases.every(({ priced }) => priced.cells.every(isClear))
-      : addsUp;
+      ? purchases.every(({ priced }) => isClear(priced))
+      : gap === 0;
   return new Set([
     ...[...discounts, ...unsettled].map(({ purchase }) => purchase),
     ...purchases.filter(({ amount, priced }) => amount !== priced.amount),
@@ -79,7 +79,7 @@ export function itemsOf(
       quantity: isWhole ? quantity : 1,
       size: pack?.size ?? null,
       check: compact([
-        !isName(name) && 'name',
+        (!isName(name) || !isClear(named)) && 'name',
         doubtfulAmounts.has(purchase) && 'amount',
         (!isWhole || (doubtful && !weighed)) && 'quantity',
         (pack?.doubtful || (doubtful && weighed)) && 'size',

@@ -4,6 +4,7 @@ import { LIMITS } from '../../constants/limits';
 import { searchWords, tidyName } from '../../domain/names';
 import type { PrintedLine } from '../print/page';
 import { gapDown } from '../print/rects';
+import { isClear } from './cells';
 import { isName } from './labels';
 import { roleOf } from './roles';
 import type { Row } from './rows';
@@ -29,7 +30,7 @@ const SURE_SCORE = 2;
 const COMPANY =
   /\b(?:ltd|limited|inc|llc|plc|pty|gmbh|sdn|bhd|s\/b|enterprises?|trading)\b|บริษัท|บจก|บมจ|หจก|จำกัด|^ร้าน/i;
 const TRADE =
-  /mar[kc]|mart\b|pharmac|grocer|foods?\b|restaurant|caf[eé]|bakery|สาขา/i;
+  /mark[et]|mart\b|pharmac|grocer|foods?\b|restaurant|caf[eé]|bakery|สาขา/i;
 const ADDRESS =
   /^\W*\d+\S* .*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|way|lane)\b|^(?:no|lot|unit|jalan|jln)\b|\d{4}|:|ถนน|ซอย/i;
 const HOUSE_NUMBER = /^\d+\w? /;
@@ -62,13 +63,13 @@ const letterWidth = ({ width, text }: PrintedLine): number =>
 /** A row without the specks and scraps of emblem that stand beside its words. */
 const wordsOf = (row: Row): string =>
   row.cells
-    .filter(cell => cell === mainCell(row) || cell.confidence > 0.8)
+    .filter(cell => cell === mainCell(row) || isClear(cell))
     .map(cell => cell.text)
     .join(' ');
 
 const couldBeShop = (name: string): boolean =>
   isName(name) &&
-  roleOf(name) === 'goods' &&
+  (['goods', 'discount'].includes(roleOf(name)) || COMPANY.test(name)) &&
   !ADDRESS.test(name) &&
   !CHATTER.test(name);
 

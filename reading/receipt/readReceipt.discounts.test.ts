@@ -139,4 +139,13 @@ testReceipts([
     ['STEAK 20.00', 'MINTS 1.00'],
     '16.00',
   ],
+  [
+    'a product named like a discount',
+    `
+    SOUP                              6.00
+    LUNCH PROMOTION                   4.00
+    TOTAL                            10.00`,
+    ['SOUP 6.00', 'LUNCH PROMOTION 4.00'],
+    '10.00',
+  ],
 ]);

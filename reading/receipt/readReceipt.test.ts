@@ -118,6 +118,26 @@ COMB        22%           1.10`;
 test('unclear print is marked unless it adds up', () => {
   const unclear = (text: string) =>
     print(text).map(line => ({ ...line, confidence: 0.5 }));
-  expect(itemsIn(unclear('TWINE  4.00'))).toEqual(['TWINE 4.00 check amount']);
-  expect(itemsIn(unclear('TWINE  4.00\nTOTAL  4.00'))).toEqual(['TWINE 4.00']);
+  expect(itemsIn(unclear('TWINE  4.00'))).toEqual([
+    'TWINE 4.00 check name amount',
+  ]);
+  expect(itemsIn(unclear('TWINE  4.00\nTOTAL  4.00'))).toEqual([
+    'TWINE 4.00 check name',
+  ]);
 });
+
+test.each([
+  ['2.B0', '1.20', ['4.00', '2.50', '1.20']],
+  ['250', '120', ['4.00', '2.50', '1.20']],
+  ['2.B0', '1.Z0', ['4.00']],
+])(
+  'the total makes %s and %s into %j, all marked',
+  (seeds, labels, amounts) => {
+    const { items } = read(
+      `TWINE   4.00\nSEEDS   ${seeds}\nLABELS  ${labels}\nTOTAL   7.70`,
+    );
+    expect(items).toMatchObject(
+      amounts.map(amount => ({ amount, check: ['amount'] })),
+    );
+  },
+);

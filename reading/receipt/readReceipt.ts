@@ -10,12 +10,18 @@ import { itemsOf } from './items';
 import { findMerchant } from './merchant';
 import { findRows } from './rows';
 
-/** Reads what was bought, where and when from a receipt's recognised lines. */
+/** Several times what the longest receipt in one photo holds. */
+const MOST_LINES = 3000;
+
+/**
+ * Reads what was bought, where and when. Lines are gathered into rows, each row
+ * is read as an entry, and the entries are understood as a bill that adds up.
+ */
 export function readReceipt(
   lines: readonly TextLine[],
   context: ReadingContext,
 ): ReceiptGuess {
-  const page = levelPage(lines);
+  const page = levelPage(lines.slice(0, MOST_LINES));
   const rows = findRows(page.lines);
   const currency = findCurrency(
     page.lines.map(line => line.text),
@@ -27,11 +33,7 @@ export function readReceipt(
   const firstItem = bill?.purchases[0].named;
   const header = takeWhile(rows, row => row.cells !== firstItem?.cells);
   const merchant = findMerchant(header, rows);
-  const date = findDate(
-    rows.map(row => row.text),
-    code,
-    context.today,
-  );
+  const date = findDate(rows, code, context.today);
 
   const found = { merchant, date, currency };
   return {

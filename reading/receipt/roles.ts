@@ -1,5 +1,5 @@
-import { distance } from 'fastest-levenshtein';
 import { groupBy } from 'es-toolkit/array';
+import { distance } from 'fastest-levenshtein';
 import { LATIN, THAI } from '../print/text';
 import { COMMON_WORDS, SURE_WORDS, type Sense } from './vocabulary';
 
@@ -16,7 +16,8 @@ interface Keyword {
 const SHORTEST_MISREAD = 5;
 /** `PRIMO` is one letter from `PROMO`, so a misread word is sure only if long. */
 const SHORTEST_SURE_MISREAD = 7;
-const LATIN_WORD = new RegExp(`[${LATIN}][${LATIN}01]+[${LATIN}]1?`, 'g');
+/** Three letters or more. The 1 of `TOTA1` is a letter, but not that of `TAX1`. */
+const LATIN_WORD = new RegExp(`[${LATIN}][${LATIN}01]{4,}|[${LATIN}]{3,}`, 'g');
 const THAI_RUN = new RegExp(`[${THAI}]{2,}`, 'g');
 
 /** Lower case, without the small Thai marks that are the first to be misread. */
@@ -38,6 +39,7 @@ const KEYWORDS: Keyword[] = [SURE_WORDS, COMMON_WORDS].flatMap(words =>
   ),
 );
 const BY_SPELLING = new Map(KEYWORDS.map(word => [word.spelling, word]));
+/** The keywords that matter enough to be known with one wrong letter. */
 const BY_LENGTH = groupBy(
   KEYWORDS.filter(
     ({ sure, sense }) => sure || sense === 'total' || sense === 'payment',
@@ -58,11 +60,12 @@ function lookUp(word: string): Keyword | undefined {
 }
 
 function lookUpLatin(word: string): Keyword | undefined {
-  const found = lookUp(word) ?? BY_SPELLING.get(word.replace(/1$/, ''));
-  const isClear =
-    word.length >= SHORTEST_SURE_MISREAD ||
-    word.startsWith(`${found?.spelling}`);
-  return found && { ...found, sure: found.sure && isClear };
+  const found = lookUp(word);
+  return !found ||
+    found.spelling === word ||
+    word.length >= SHORTEST_SURE_MISREAD
+    ? found
+    : { ...found, sure: false };
 }
 
 /** Thai has no spaces: takes keywords off the front until none is left there. */

@@ -16,7 +16,12 @@ export interface Row {
   cells: PrintedLine[];
   /** The cells' texts, with two spaces between them. */
   text: string;
+  /** That of its least clear cell, flags aside. */
+  confidence: number;
 }
+
+/** It bounds every pattern's work on a row. */
+const LONGEST_ROW = 200;
 
 /** Puts cells that are within half a line of each other side by side. */
 function lineUp(cells: readonly Cell[]): Cell[][] {
@@ -32,16 +37,26 @@ function lineUp(cells: readonly Cell[]): Cell[][] {
   return rows;
 }
 
+function rowOf(unsorted: readonly Cell[]): Row {
+  const cells = sortBy(unsorted, ['x']);
+  const telling = cells.filter(({ text }) => text.length > 3);
+  return {
+    cells,
+    text: cells
+      .map(cell => cell.text)
+      .join('  ')
+      .slice(0, LONGEST_ROW),
+    confidence: Math.min(1, ...telling.map(cell => cell.confidence)),
+  };
+}
+
 /** Gathers a page's lines into rows, from top to bottom. */
 export function findRows(lines: readonly PrintedLine[]): Row[] {
   const [figures, words] = partition(flatten(lines), isFigure);
   const rows = lineUp(words);
   const alone: Cell[] = [];
-  for (const { figure, row = alone } of pairUp(figures, rows)) {
-    row.push(figure);
+  for (const { figure, row } of pairUp(figures, rows)) {
+    (row && hasRoomFor(row, figure) ? row : alone).push(figure);
   }
-  return sortBy([...rows, ...lineUp(alone)], [levelOf]).map(row => {
-    const cells = sortBy(row, ['x']);
-    return { cells, text: cells.map(cell => cell.text).join('  ') };
-  });
+  return sortBy([...rows, ...lineUp(alone)], [levelOf]).map(rowOf);
 }

@@ -1,4 +1,4 @@
-import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { compact, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { isClear } from './cells';
 import { isPriced, type Entry } from './entries';
 import { isName } from './labels';
@@ -11,62 +11,73 @@ export interface Sections {
 }
 
 const CLOSING: readonly Role[] = ['subtotal', 'total', 'charge', 'payment'];
-const NOT_CHARGED: readonly Role[] = ['note', 'field', 'charge', 'payment'];
+/** The roles that a product can fall into by its name. */
+const MISTAKABLE: readonly Role[] = [
+  'note',
+  'field',
+  'charge',
+  'payment',
+  'discount',
+];
+/** Tax and service never make a bill this many times larger. */
+const MOST_MARKUP = 1.5;
+/** Rows and other signs that it takes to rule out a sum by chance. */
+const BEYOND_CHANCE = 3;
 
 export const isTotal = ({ role }: Entry): boolean =>
   role === 'total' || role === 'subtotal';
 
+const amountOf = (entry: Entry): number => entry.amount ?? 0;
+
+const closesList = ({ role, amount }: Entry): boolean =>
+  CLOSING.includes(role) && amount !== null && amount >= 0;
+
+/** Whether a row counts the goods afresh, after an earlier total or none. */
+const sumsUpAgain = (entry: Entry, earlier: Entry | undefined): boolean =>
+  (entry.role === 'subtotal' || entry.label === earlier?.label) &&
+  amountOf(entry) > (earlier?.amount ?? 0);
+
 /** How far the list runs on past totals that were only the sum so far. */
 function pastRunningTotals(rest: readonly Entry[]): number {
-  const unpaid = takeWhile(rest, ({ role }) => role !== 'payment');
-  let end = 0;
   let goodsEnd = 0;
-  let soFar: Entry | undefined;
-  unpaid.forEach((entry, at) => {
+  let summedEnd = 0;
+  let lastTotal: Entry | undefined;
+  takeWhile(rest, ({ role }) => role !== 'payment').forEach((entry, at) => {
     if (isPriced(entry)) {
       goodsEnd = at + 1;
-    } else if (soFar ? supersedes(entry, soFar) : isTotal(entry)) {
-      // Between a tax and the total, unknown words name another tax.
-      end = soFar || entry.role === 'subtotal' ? goodsEnd : 0;
-      soFar = entry;
+    } else if (isTotal(entry)) {
+      summedEnd = sumsUpAgain(entry, lastTotal) ? goodsEnd : summedEnd;
+      lastTotal = entry;
     }
   });
-  return end;
+  return summedEnd;
 }
-
-const supersedes = (later: Entry, earlier: Entry): boolean =>
-  (later.role === 'subtotal' || later.label === earlier.label) &&
-  (later.amount ?? 0) > (earlier.amount ?? 0);
 
 function cut(entries: readonly Entry[]): Sections {
   const start = entries.findIndex(entry => isPriced(entry) || entry.rate);
   const open = takeWhile(
     entries,
-    ({ role, amount }, at) =>
-      at < start || amount === null || amount < 0 || !CLOSING.includes(role),
-  ).length;
-  const end = open + pastRunningTotals(entries.slice(open));
+    (entry, at) => at < start || !closesList(entry),
+  );
+  const end = open.length + pastRunningTotals(entries.slice(open.length));
   return { list: entries.slice(0, end), footer: entries.slice(end) };
 }
 
-/** The last row that passes for goods but bears the sum of those above it. */
-function unlabelledTotal({ list, footer }: Sections): Entry[] {
-  const labelled = footer.find(isTotal)?.amount ?? 0;
+/** The rows that pass for goods, but bear the sum of those above them. */
+function unlabelledTotals({ list, footer }: Sections): Entry[] {
+  const labelledTotal = footer.find(isTotal)?.amount ?? 0;
+  const counted = list.filter(entry => isPriced(entry) || amountOf(entry) < 0);
   let sum = 0;
-  return list
-    .filter(entry => isPriced(entry) || (entry.amount ?? 0) < 0)
-    .filter(({ amount, label, cells }, rowsAbove) => {
-      const bearsSum = amount === sum && labelled < sum * 1.5;
-      sum += amount ?? 0;
-      // Under one or two items, the next may cost as much by chance.
-      const signs = [
-        !isName(label) || !cells.every(isClear),
-        /total/i.test(label),
-        footer.length > 0,
-      ];
-      return bearsSum && rowsAbove + signs.filter(Boolean).length >= 3;
-    })
-    .slice(-1);
+  return counted.filter((entry, rowsAbove) => {
+    const bearsSum = entry.amount === sum && labelledTotal < sum * MOST_MARKUP;
+    sum += amountOf(entry);
+    const signs = compact([
+      !isName(entry.label) || !isClear(entry),
+      /total/i.test(entry.label),
+      footer.length > 0,
+    ]);
+    return bearsSum && rowsAbove + signs.length >= BEYOND_CHANCE;
+  });
 }
 
 /** The ways to tell the goods from the rest, likeliest first. */
@@ -80,15 +91,15 @@ export function waysToCut(entries: readonly Entry[]): Sections[] {
 
   const asLabelled = cut(entries);
   const { list, footer } = asLabelled;
-  const uncharged = list.filter(
-    ({ role, amount }) => amount && NOT_CHARGED.includes(role),
-  );
+  const listedAs = (role: Role) =>
+    list.filter(entry => entry.role === role && amountOf(entry) > 0);
   return [
     asLabelled,
-    ...recast(unlabelledTotal(asLabelled), 'subtotal'),
+    // The total's label may be misread, or in another language.
+    ...recast(unlabelledTotals(asLabelled).slice(-1), 'subtotal'),
     // A product may be named in the till's words, as a `VISA GIFT CARD` is.
     ...recast(list.some(isPriced) ? footer.slice(0, 1) : [], 'goods'),
-    ...recast(uncharged, 'goods'),
+    ...MISTAKABLE.flatMap(role => recast(listedAs(role), 'goods')),
     // A number in the shop's address may pass for an amount.
     { list: takeRightWhile(list, ({ role }) => role !== 'field'), footer },
   ];
