@@ -29,6 +29,8 @@ export interface Basis {
 export interface UnitPrice extends Basis {
   numerator: bigint;
   denominator: bigint;
+  /** The nearest float, for drawing and wording. */
+  roughly: number;
 }
 
 const SHOWN_PER: Record<Dimension, bigint> = {
@@ -37,14 +39,31 @@ const SHOWN_PER: Record<Dimension, bigint> = {
   count: BASE_SCALE,
 };
 
+/** Floats that differ by more than this share are certainly in the right order. */
+const BEYOND_ROUNDING = 1e-9;
+
+const fraction = (
+  currency: CurrencyCode,
+  dimension: Dimension,
+  numerator: bigint,
+  denominator: bigint,
+): UnitPrice => ({
+  currency,
+  dimension,
+  numerator,
+  denominator,
+  roughly: Number(numerator) / Number(denominator),
+});
+
 export function unitPriceOf(offer: Offer): UnitPrice {
   const dimension = dimensionOf(offer);
-  return {
-    currency: offer.currency,
+  const scaledPrice = BigInt(offer.priceMinor) * SHOWN_PER[dimension];
+  return fraction(
+    offer.currency,
     dimension,
-    numerator: BigInt(offer.priceMinor) * SHOWN_PER[dimension],
-    denominator: exactBaseAmount(offer),
-  };
+    scaledPrice,
+    exactBaseAmount(offer),
+  );
 }
 
 export const haveSameBasis = (a: Basis, b: Basis): boolean =>
@@ -54,25 +73,28 @@ export const haveSameBasis = (a: Basis, b: Basis): boolean =>
 export function comparePrices(
   a: UnitPrice,
   b: UnitPrice,
-  percent = 100n,
+  percent = 100,
 ): number {
+  const gap = (a.roughly * 100) / (b.roughly * percent) - 1;
+  if (gap > BEYOND_ROUNDING || gap < -BEYOND_ROUNDING) {
+    return gap;
+  }
   return Number(
-    a.numerator * b.denominator * 100n - b.numerator * a.denominator * percent,
+    a.numerator * b.denominator * 100n -
+      b.numerator * a.denominator * BigInt(percent),
   );
 }
 
-export const midpoint = (a: UnitPrice, b: UnitPrice): UnitPrice => ({
-  ...a,
-  numerator: a.numerator * b.denominator + b.numerator * a.denominator,
-  denominator: 2n * a.denominator * b.denominator,
-});
+export const midpoint = (a: UnitPrice, b: UnitPrice): UnitPrice =>
+  fraction(
+    a.currency,
+    a.dimension,
+    a.numerator * b.denominator + b.numerator * a.denominator,
+    2n * a.denominator * b.denominator,
+  );
 
 const roundHalfUp = (numerator: bigint, denominator: bigint): bigint =>
   (2n * numerator + denominator) / (2n * denominator);
-
-/** For drawing and for wording, never for comparing. */
-export const approximate = (price: UnitPrice): number =>
-  Number(price.numerator) / Number(price.denominator);
 
 /** Rounds for display, with extra decimals until two significant digits show. */
 export function roundUnitPrice(price: UnitPrice): Decimal {

@@ -2,7 +2,6 @@ import { clamp } from 'es-toolkit/math';
 import type { Id, Observation } from '../types/records';
 import { groupsOf, usualOf, type Sighting } from './figures';
 import {
-  approximate,
   comparePrices,
   haveSameBasis,
   unitPriceOf,
@@ -11,8 +10,8 @@ import {
 } from './unitPrice';
 
 const PRICES_NEEDED = 3;
-const GOOD_PERCENT = 95n;
-const EXPENSIVE_PERCENT = 110n;
+const GOOD_PERCENT = 95;
+const EXPENSIVE_PERCENT = 110;
 
 export type Label = 'great' | 'good' | 'normal' | 'expensive';
 
@@ -99,11 +98,11 @@ function labelFor(
 }
 
 function percentOver(price: UnitPrice, usual: UnitPrice, label: Label): number {
-  const percent = Math.round((100 * approximate(price)) / approximate(usual));
+  const percent = Math.round((100 * price.roughly) / usual.roughly);
   // Rounding must not lend a Normal price the figure of another label.
   const shown =
     label === 'normal'
-      ? clamp(percent, Number(GOOD_PERCENT) + 1, Number(EXPENSIVE_PERCENT) - 1)
+      ? clamp(percent, GOOD_PERCENT + 1, EXPENSIVE_PERCENT - 1)
       : percent;
   return shown - 100;
 }

@@ -31,7 +31,7 @@ export interface Assessment {
   alreadySaved: boolean;
 }
 
-const FAR_PERCENT = 300n;
+const FAR_PERCENT = 300;
 const SLIPS_OF_THE_POINT = [100, 10, 1000];
 
 /** Refused until the draft has a readable price, currency and size. */

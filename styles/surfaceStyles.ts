@@ -21,6 +21,7 @@ export const useSurfaceStyles = stylesFor(palette => ({
     borderTopWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.card,
+    boxShadow: '0 -4px 10px -4px rgba(0, 0, 0, 0.1)',
   },
   card: {
     gap: 8,

@@ -2,6 +2,7 @@ import { Button } from '@rneui/themed';
 import type { ReactElement } from 'react';
 import { useButtonStyles } from '../../styles/buttonStyles';
 import { layout } from '../../styles/layoutStyles';
+import { usePalette } from '../../styles/stylesFor';
 import { Words } from '../Words';
 
 const LOOK = {
@@ -17,6 +18,8 @@ interface Props {
   disabled?: boolean;
   /** Takes no taps for a moment, and does not flicker to say so. */
   resting?: boolean;
+  /** Its action is under way. */
+  busy?: boolean;
   /** Shares a row with other buttons. */
   inRow?: boolean;
   onPress(): void;
@@ -27,6 +30,7 @@ export function WideButton({
   kind = 'main',
   disabled,
   resting,
+  busy,
   inRow,
   onPress,
 }: Props): ReactElement {
@@ -35,6 +39,9 @@ export function WideButton({
   return (
     <Button
       radius={10}
+      aria-label={title}
+      loading={busy}
+      loadingProps={{ color: usePalette()[ink] }}
       disabled={disabled || resting}
       containerStyle={[inRow && layout.fill, disabled && layout.disabled]}
       buttonStyle={[styles.wide, styles[face]]}

@@ -65,7 +65,7 @@ export function Question({
             kind={destructive ? 'danger' : 'main'}
             title={yes}
             disabled={!ready}
-            resting={busy}
+            busy={busy}
             onPress={() => attempt(onYes)}
           />
           <WideButton

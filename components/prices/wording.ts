@@ -33,7 +33,7 @@ export const showUnitPrice = (t: TFunction, price: UnitPrice): string =>
 export const showSize = (t: TFunction, { value, unit }: PackageSize): string =>
   `${groupThousands(value)} ${
     unit === 'item' && value !== 1
-      ? t('prices.items')
+      ? t('prices.unitName.item')
       : t(`prices.unit.${unit}`)
   }`;
 

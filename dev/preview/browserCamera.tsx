@@ -1,4 +1,10 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { guideRegion } from '../../services/camera/guideRegion';
 import { percent } from '../../styles/captureStyles';
 import type { Camera, ViewfinderProps } from '../../types/camera';
@@ -28,7 +34,7 @@ function photographWebcam(video: HTMLVideoElement, guide: Rect) {
   );
 }
 
-function Viewfinder({ ref, guide, onReady }: ViewfinderProps) {
+function Viewfinder({ ref, guide, onReady }: ViewfinderProps): ReactElement {
   const scene = useLens(lens => lens.scene);
   const video = useRef<HTMLVideoElement>(null);
   const chooser = useRef<HTMLInputElement>(null);

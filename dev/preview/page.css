@@ -22,6 +22,10 @@ body > div:not(:empty) {
   contain: strict;
 }
 
+#root > p {
+  margin: auto;
+}
+
 /* A covered screen must keep its size, or its list would mount every row. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -1,59 +1,67 @@
 import { compact } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure } from '../../components/prices/Figure';
 import {
   showConverted,
   showPack,
-  showPlace,
   showUnitPrice,
 } from '../../components/prices/wording';
 import { Words } from '../../components/Words';
-import type { Sighting } from '../../domain/figures';
 import { sizeOf } from '../../domain/sizes';
+import { unitPriceOf } from '../../domain/unitPrice';
 import { useStack } from '../../hooks/useStack';
-import { useHistory, useStores } from '../../store/context';
+import { useStores } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
+import type { Observation, UnitSystem } from '../../types/records';
 import { SwipeToDelete } from './SwipeToDelete';
 
-export function HistoryRow({ sighting }: { sighting: Sighting }): ReactElement {
-  const { t } = useTranslation();
-  const stack = useStack();
-  const { capture, history } = useStores();
-  const { merchants, settings } = useHistory();
-  const { observation, price } = sighting;
-  const { currency, note } = observation;
-  const converted = showConverted(
-    t,
-    sizeOf(observation),
-    settings.displayUnits,
-    currency,
-  );
-
-  return (
-    <SwipeToDelete
-      rowId={observation.id}
-      onDelete={() => history.deletePrice(observation)}
-      onPress={() => {
-        capture.edit(observation);
-        stack.navigate('Review');
-      }}
-    >
-      <View style={layout.spread}>
-        <Words style={layout.spreadStart}>
-          {compact([showPack(t, observation), converted]).join(' ')}
-        </Words>
-        <Figure style={layout.spreadEnd}>{showUnitPrice(t, price)}</Figure>
-      </View>
-      <Words kind="small" colour="quiet">
-        {showPlace(t, observation, merchants)}
-      </Words>
-      {note !== null && (
-        <Words kind="small" colour="quiet" numberOfLines={2}>
-          {note}
-        </Words>
-      )}
-    </SwipeToDelete>
-  );
+interface Props {
+  observation: Observation;
+  place: string;
+  displayUnits: UnitSystem;
 }
+
+export const HistoryRow = memo(
+  ({ observation, place, displayUnits }: Props) => {
+    const { t } = useTranslation();
+    const stack = useStack();
+    const { capture, history } = useStores();
+    const { currency, note } = observation;
+    const converted = showConverted(
+      t,
+      sizeOf(observation),
+      displayUnits,
+      currency,
+    );
+
+    return (
+      <SwipeToDelete
+        rowId={observation.id}
+        onDelete={() => history.deletePrice(observation)}
+        onPress={() => {
+          capture.edit(observation);
+          stack.navigate('Review');
+        }}
+      >
+        <View style={layout.spread}>
+          <Words style={layout.spreadStart}>
+            {compact([showPack(t, observation), converted]).join(' ')}
+          </Words>
+          <Figure style={layout.spreadEnd}>
+            {showUnitPrice(t, unitPriceOf(observation))}
+          </Figure>
+        </View>
+        <Words kind="small" colour="quiet">
+          {place}
+        </Words>
+        {note !== null && (
+          <Words kind="small" colour="quiet" numberOfLines={2}>
+            {note}
+          </Words>
+        )}
+      </SwipeToDelete>
+    );
+  },
+);

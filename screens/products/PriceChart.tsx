@@ -27,7 +27,7 @@ export function PriceChart({ group, figures }: Props): ReactElement {
   const { points, usualY } = plot(group, figures, { width, height: HEIGHT });
   const dots = points.slice(points.length > MOST_DOTS ? -1 : 0);
   const from = showDay(
-    group.newestFirst[points.length - 1].observation.observedOn,
+    group.newestFirst[group.newestFirst.length - 1].observation.observedOn,
   );
   const to = showDay(figures.current.observation.observedOn);
   const prices = mapValues(figures, ({ price }) => showUnitPrice(t, price));

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +6,9 @@ import { Segments } from '../../components/forms/Segments';
 import { Message } from '../../components/Message';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
+import { showPlace } from '../../components/prices/wording';
 import { Words } from '../../components/Words';
-import { groupsOf, type Sighting } from '../../domain/figures';
+import { groupsOf } from '../../domain/figures';
 import { haveSameBasis, type Basis } from '../../domain/unitPrice';
 import { useHistory } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
@@ -29,13 +30,10 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   );
 }
 
-const renderRow: ListRenderItem<Sighting> = ({ item }) => (
-  <HistoryRow sighting={item} />
-);
-
 function ProductDetail({ product }: { product: ProductHistory }) {
   const { t } = useTranslation();
   const styles = useProductStyles();
+  const { merchants, settings } = useHistory();
   const [chosen, setChosen] = useState<Basis | null>(null);
   const groups = groupsOf(product.observations);
   const group =
@@ -84,7 +82,13 @@ function ProductDetail({ product }: { product: ProductHistory }) {
       <FlashList
         data={group?.newestFirst ?? []}
         keyExtractor={({ observation }) => observation.id}
-        renderItem={renderRow}
+        renderItem={({ item: { observation } }) => (
+          <HistoryRow
+            observation={observation}
+            place={showPlace(t, observation, merchants)}
+            displayUnits={settings.displayUnits}
+          />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -65,26 +65,21 @@ export function SwipeToDelete({
       onSwipeableWillOpen={remove}
     >
       <RectButton
-        accessibilityRole="none"
+        accessible
+        accessibilityRole="button"
+        accessibilityActions={[
+          { name: 'activate' },
+          { name: 'delete', label: t('common.delete') },
+        ]}
         underlayColor={usePalette().text}
-        style={styles.historyRow}
+        style={[surfaces.listRow, styles.historyRow]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' ? remove() : onPress()
+        }
         onPress={onPress}
       >
-        <View
-          accessible
-          role="button"
-          accessibilityActions={[
-            { name: 'activate' },
-            { name: 'delete', label: t('common.delete') },
-          ]}
-          style={surfaces.listRow}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' ? remove() : onPress()
-          }
-        >
-          {children}
-          <View style={surfaces.hairline} />
-        </View>
+        {children}
+        <View style={surfaces.hairline} />
       </RectButton>
     </Swipeable>
   );

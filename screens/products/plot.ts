@@ -1,11 +1,12 @@
-import type { Figures, PriceGroup } from '../../domain/figures';
-import { approximate, type UnitPrice } from '../../domain/unitPrice';
+import type { Figures, PriceGroup, Sighting } from '../../domain/figures';
 import type { Extent } from '../../types/geometry';
 
 /** Room at the edges for the dots. */
 const INSET = 6;
+/** About as many points as a phone's width can show apart. */
+const MOST_POINTS = 60;
 
-export interface Plot {
+interface Plot {
   /** Oldest first. */
   points: { x: number; y: number }[];
   usualY: number;
@@ -14,36 +15,36 @@ export interface Plot {
 /** Places unit prices by their day across, and by their amount up. */
 export function plot(
   { newestFirst }: PriceGroup,
-  figures: Figures,
+  { current, usual, lowest, highest }: Figures,
   { width, height }: Extent,
 ): Plot {
-  const oldestFirst = [...newestFirst].reverse();
-  const days = oldestFirst.map(({ observation }) =>
+  const step = Math.ceil(newestFirst.length / MOST_POINTS);
+  const named = [current, lowest, highest];
+  const shown = [...newestFirst]
+    .reverse()
+    .filter((each, index) => index % step === 0 || named.includes(each));
+
+  const days = shown.map(({ observation }) =>
     Date.parse(observation.observedOn),
   );
   // Prices that all share a day are spread out in the order they were saved.
   const times = days[0] === days.at(-1) ? days.map((_, index) => index) : days;
   const xOf = scale(times[0], times[times.length - 1], width);
-  const heightOf = scale(
-    approximate(figures.lowest.price),
-    approximate(figures.highest.price),
-    height,
-  );
-  const yOf = (price: UnitPrice) => height - heightOf(approximate(price));
+  const heightOf = scale(lowest.price.roughly, highest.price.roughly, height);
+  const yOf = ({ price }: Sighting) => height - heightOf(price.roughly);
 
   return {
-    points: oldestFirst.map(({ price }, index) => ({
+    points: shown.map((each, index) => ({
       x: xOf(times[index]),
-      y: yOf(price),
+      y: yOf(each),
     })),
-    usualY: yOf(figures.usual.price),
+    usualY: yOf(usual),
   };
 }
 
-const scale =
-  (least: number, most: number, length: number) => (value: number) =>
-    Math.round(
-      INSET +
-        (length - 2 * INSET) *
-          (most > least ? (value - least) / (most - least) : 0.5),
-    );
+function scale(least: number, most: number, length: number) {
+  return (value: number) => {
+    const share = most > least ? (value - least) / (most - least) : 0.5;
+    return Math.round(INSET + share * (length - 2 * INSET));
+  };
+}

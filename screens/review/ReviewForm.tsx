@@ -7,6 +7,7 @@ import { confirm } from '../../review/validation';
 import type { ReviewRun } from '../../store/capture/state';
 import { useStores } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
+import { useReviewStyles } from '../../styles/reviewStyles';
 import { DateField } from './fields/DateField';
 import { MerchantField } from './fields/MerchantField';
 import { NoteField } from './fields/NoteField';
@@ -18,7 +19,6 @@ import { LeaveGuard } from './LeaveGuard';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewHeader } from './ReviewHeader';
 import { useDraftForm } from './useDraftForm';
-import { useReviewStyles } from '../../styles/reviewStyles';
 
 /** The form's rows from the top, and the fields that each can find fault with. */
 const ROWS = [
@@ -42,7 +42,7 @@ export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
   );
   const { subscribe, setFocus } = form;
   const scroller = useRef<ScrollView>(null);
-  const rowTops = useRef<number[]>([]);
+  const rows = useRef<(View | null)[]>([]);
 
   useEffect(
     () =>
@@ -65,7 +65,7 @@ export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
     const row = ROWS.findIndex(({ fields }) =>
       fields.some(name => name in errors),
     );
-    scroller.current?.scrollTo({ y: rowTops.current[row] });
+    rows.current[row]?.measure((_, y) => scroller.current?.scrollTo({ y }));
   }
 
   return (
@@ -81,8 +81,8 @@ export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
           <View
             key={index}
             style={styles.formRow}
-            onLayout={({ nativeEvent }) => {
-              rowTops.current[index] = nativeEvent.layout.y;
+            ref={view => {
+              rows.current[index] = view;
             }}
           >
             <Row />

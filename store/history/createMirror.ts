@@ -5,8 +5,10 @@ import { isCurrency } from '../../domain/currencies';
 import type { Id, Observation, Settings } from '../../types/records';
 import type { Services } from '../../types/services';
 import type { Change, StoreHealth } from '../../types/storage';
+import { followChange } from './followChange';
 import { sweepPhotos } from './keptPhotos';
-import { followChange, ledgerOf, readLedger, type Ledger } from './ledger';
+import { ledgerOf, type Ledger } from './ledger';
+import { readLedger } from './readLedger';
 
 export type HistoryServices = Pick<
   Services,
@@ -43,7 +45,7 @@ export function createMirror(
   };
   const priceWithId = (id: Id) => priceStore.get('observations', id);
   const store = createStore<HistoryState>(() => ({
-    ...ledgerOf([], []),
+    ...ledgerOf(),
     health: { state: 'opening' },
     settings: firstSettings,
     undoable: null,

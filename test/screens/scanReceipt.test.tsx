@@ -100,7 +100,7 @@ test('a double tap on Save does not save the next line unseen', async () => {
   const phone = await launch();
   await scan(phone, 'receipt', THAI_RECEIPT);
   await tap('Review 3 lines');
-  for (const _ of ['first tap', 'second tap']) {
+  for (let taps = 0; taps < 2; taps++) {
     fireEvent.press(button('Save'));
     await wait(120);
   }

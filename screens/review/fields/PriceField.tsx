@@ -21,17 +21,15 @@ import {
 export function PriceField(): ReactElement {
   const styles = useReviewStyles();
   return (
-    <>
-      <View style={styles.pair}>
-        <View style={styles.wider}>
-          <AmountBox />
-        </View>
-        <View style={styles.narrower}>
-          <CurrencyField />
-        </View>
+    <View style={styles.pair}>
+      <View style={styles.wider}>
+        <AmountBox />
+        <AmountChips />
       </View>
-      <AmountChips />
-    </>
+      <View style={styles.narrower}>
+        <CurrencyField />
+      </View>
+    </View>
   );
 }
 
@@ -41,7 +39,6 @@ function AmountBox() {
       {...useDraftField('price')}
       {...useNext('size')}
       inputMode="decimal"
-      selectTextOnFocus
     />
   );
 }

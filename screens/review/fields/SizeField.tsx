@@ -42,7 +42,6 @@ export function SizeField(): ReactElement {
             {...useNext('quantity')}
             inputMode="decimal"
             placeholder={t('review.optional')}
-            selectTextOnFocus
             onChangeText={typeSize}
           />
         </View>

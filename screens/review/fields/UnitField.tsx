@@ -69,6 +69,7 @@ export function UnitField(): ReactElement {
             <OptionRow
               key={option}
               title={titleOf(option)}
+              detail={t(`prices.unitName.${option}`)}
               chosen={option === unit}
               onPress={() => choose(option)}
             />
