@@ -72,14 +72,16 @@ export function SwipeToDelete({
           { name: 'delete', label: t('common.delete') },
         ]}
         underlayColor={usePalette().text}
-        style={[surfaces.listRow, styles.historyRow]}
+        style={styles.historyRow}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? remove() : onPress()
         }
         onPress={onPress}
       >
-        {children}
-        <View style={surfaces.hairline} />
+        <View style={surfaces.listRow}>
+          {children}
+          <View style={surfaces.hairline} />
+        </View>
       </RectButton>
     </Swipeable>
   );

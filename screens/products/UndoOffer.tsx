@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { dismissNotice, notify } from '../../components/overlays/Toasts';
 import { useHistory, useStores } from '../../store/context';
 
-/** Shows Undo over any screen, for exactly as long as it would work. */
+/** Offers Undo after a deletion, and withdraws it when it would no longer work. */
 export function UndoOffer(): null {
   const { t } = useTranslation();
   const { history } = useStores();

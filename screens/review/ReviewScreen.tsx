@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { notify } from '../../components/overlays/Toasts';
+import { dismissNotice, notify } from '../../components/overlays/Toasts';
 import { Page } from '../../components/Page';
 import { judgeSaved } from '../../domain/verdict';
 import { useStack } from '../../hooks/useStack';
@@ -39,6 +39,9 @@ export function ReviewScreen(): ReactElement {
       stack.goBack();
     },
   );
+
+  // A notice left from the last screen would lie over Save.
+  useEffect(dismissNotice, []);
 
   useEffect(() => {
     if (run?.over) {

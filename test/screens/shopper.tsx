@@ -106,7 +106,10 @@ export async function scan(phone, subject, lines) {
 
 export async function swipeAway({ id }) {
   const row = screen.getByTestId(`swipe-${id}`);
-  fireEvent(row, 'layout', { nativeEvent: { layout: { width: 400 } } });
+  const layout = { x: 0, width: 400 };
+  row
+    .findAll(node => node.props.onLayout)
+    .forEach(node => fireEvent(node, 'layout', { nativeEvent: { layout } }));
   await act(async () =>
     fireGestureHandler(row, [
       { state: State.ACTIVE, translationX: -20 },
