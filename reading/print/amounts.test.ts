@@ -12,6 +12,7 @@ test.each([
   ['ลด59บ', { minor: 5900, mark: 'บ' }],
   ['99p', { minor: 99, mark: 'p' }],
   ['12.6¢', { minor: 13, mark: '¢' }],
+  ['ROLLS 12P', { mark: null }],
   ['3.49C', { minor: 349, mark: null }],
   ['SHOWER GEL 3.49', { mark: null }],
   ['265', { minor: 26500, figure: '265', mark: null, pointed: false }],

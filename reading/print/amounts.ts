@@ -47,7 +47,8 @@ export function findAmounts(
 ): PrintedAmount[] {
   return [...text.matchAll(AMOUNT)].flatMap(match => {
     const [, minus, before, innerMinus, figure, cent, after, lastMinus] = match;
-    const inCents = cent !== undefined && !before && CENTS.test(figure);
+    // In capitals, `12P` is a pack or a code.
+    const inCents = /[pc¢]/.test(cent ?? '') && !before && CENTS.test(figure);
     const price = readPrice(
       inCents ? unscaleDecimal(Math.round(Number(figure)), 2) : figure,
       currency ?? '',

@@ -1,7 +1,7 @@
 import type { Rect } from '../../types/geometry';
 
 export const rightOf = ({ x, width }: Rect): number => x + width;
-export const bottomOf = ({ y, height }: Rect): number => y + height;
+const bottomOf = ({ y, height }: Rect): number => y + height;
 export const centreX = ({ x, width }: Rect): number => x + width / 2;
 export const centreY = ({ y, height }: Rect): number => y + height / 2;
 

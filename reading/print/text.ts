@@ -15,6 +15,9 @@ const LONGEST_LINE = 160;
 export const LATIN = 'A-Za-zÀ-ÖØ-öø-ž';
 export const THAI = 'ก-ฺเ-๎';
 
+/** The source of a pattern for any place but the inside of a Latin word. */
+export const WORD_EDGE = `(?:(?<![${LATIN}])|(?![${LATIN}]))`;
+
 /** A line as the readers expect it: Arabic digits, single spaces, plain dashes. */
 export const cleanLine = (text: string): string =>
   tidyName(plainDigits(text.slice(0, LONGEST_LINE))).replace(/[‐-―−]/g, '-');

@@ -1,8 +1,8 @@
 import type { CurrencyCode, Unit } from '../../types/records';
-import { LATIN, THAI, wholly } from './text';
+import { THAI, wholly, WORD_EDGE } from './text';
 
 /** What a printed word measures: `cl` is 10 of `ml`. */
-export interface PrintedUnit {
+interface PrintedUnit {
   unit: Unit;
   times: number;
   /** A US or a UK volume, with no currency to say which. */
@@ -48,10 +48,10 @@ const MATCHERS = SPELLINGS.map(([pattern, meaning, times = 1]) => ({
   times,
 }));
 
-/** The source of a pattern for any unit's word. */
-export const UNIT = `(?:${SPELLINGS.map(([pattern]) => pattern).join(
-  '|',
-)})(?:(?<![${LATIN}])|(?![${LATIN}])|(?=x ?\\d))`;
+const ANY_SPELLING = SPELLINGS.map(([pattern]) => pattern).join('|');
+
+/** The source of a pattern for any unit's word, also in `330mlx6`. */
+export const UNIT = `(?:${ANY_SPELLING})(?:${WORD_EDGE}|(?=x ?\\d))`;
 
 /** Reads a word that `UNIT` matches. */
 export function readUnit(

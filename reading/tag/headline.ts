@@ -101,6 +101,10 @@ const dwarfs = (line: TagLine, price: Price): boolean =>
   !line.wording &&
   !line.text.includes('%');
 
+/** Whether its caption, or a larger figure, suggests that another is paid. */
+export const mayNotBeAsked = (price: Price, { lines }: Tag): boolean =>
+  isNotAsked(price.role) || lines.some(line => dwarfs(line, price));
+
 /** Whether it may have been chosen only because the real price was missed. */
 export function mayBeSmallPrint(price: Price, tag: Tag): boolean {
   const { mark, figure, role, per } = price;
@@ -108,10 +112,5 @@ export function mayBeSmallPrint(price: Price, tag: Tag): boolean {
     (mark !== null || figure.endsWith('-') || role === 'today') &&
     role !== 'regular' &&
     !per;
-  return (
-    role === 'unit' ||
-    isNotAsked(role) ||
-    !(speaksForItself || standsOut(price, tag)) ||
-    tag.lines.some(line => dwarfs(line, price))
-  );
+  return role === 'unit' || !(speaksForItself || standsOut(price, tag));
 }

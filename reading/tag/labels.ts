@@ -37,7 +37,7 @@ const MEASURES = [
   // le kg
   '\\b(?:le|au|al|el|por|pro) (kg|kilo|lit(?:re|er|ro))\\b',
   // lb after a price, or with no number
-  '(?:(?<=[$£€][\\d.,]+ ?|¢ ?)|(?<![\\d½¼¾][ -]?)\\b)(kg|lb)\\b',
+  '(?:(?<=[$£€][\\d.,]+ ?|¢ ?)|(?<![\\d½¼¾][ -]?)\\b)(kg|lb|stk)\\b',
   `(?:/ ?|per )?${words('each|ea|cada|styck')}|/ ?${THAI_PACK}|${THAI_PACK}ละ`,
 ].map(form);
 

@@ -38,17 +38,27 @@ const weigh = (clues: [holds: boolean, factor: number][]): number =>
     1,
   );
 
+const typeHeightOf = (paragraph: Paragraph): number =>
+  meanBy(paragraph, line => line.height);
+
 /** A name stands near the price, mostly above or before it, in smaller type. */
-function placing(area: Rect, typeHeight: number, price: Rect): number {
+function placing(
+  paragraph: Paragraph,
+  price: Rect,
+  { textHeight }: Tag,
+): number {
+  const area = enclose(paragraph);
   // Tags are about twice as wide as they are high.
   const gap = Math.max(0, gapDown(area, price), gapAcross(area, price) / 2);
-  const distance = gap / Math.max(price.height, 3 * typeHeight);
-  const fit = weigh([
+  const distance = gap / Math.max(price.height, 3 * textHeight);
+  // Lettering larger than this is likely to be on a packet behind the tag.
+  const largest = Math.max(price.height / 2, 1.5 * textHeight);
+  const oversize = Math.max(1, typeHeightOf(paragraph) / largest);
+  const side = weigh([
     [area.y > centreY(price), 0.6],
     [area.x > rightOf(price), 0.6],
-    [typeHeight > 1.3 * price.height, 0.1],
   ]);
-  return fit / (1 + distance ** 2);
+  return side / (1 + distance ** 2) / oversize ** 2;
 }
 
 const leadsToSize = (paragraph: Paragraph, { lines }: Tag): boolean =>
@@ -63,12 +73,11 @@ const leadsToSize = (paragraph: Paragraph, { lines }: Tag): boolean =>
 /** Large, long and clear print is likeliest to be the name. */
 function weightOf(paragraph: Paragraph, tag: Tag, price?: Rect): number {
   const text = textOf(paragraph);
-  const typeHeight = meanBy(paragraph, line => line.height);
   return (
-    typeHeight *
+    typeHeightOf(paragraph) *
     Math.sqrt(Math.min(countLetters(text), FULL_NAME)) *
     meanBy(paragraph, line => line.confidence) *
-    (price ? placing(enclose(paragraph), typeHeight, price) : 1) *
+    (price ? placing(paragraph, price, tag) : 1) *
     weigh([
       [leadsToSize(paragraph, tag), 1.5],
       [followsSize(paragraph[0], tag), 0.4],

@@ -1,5 +1,10 @@
-import { mayBeSmallPrint, rivalsOf, standsOut } from './headline';
-import { loosePacks, type Pack } from './packs';
+import {
+  mayBeSmallPrint,
+  mayNotBeAsked,
+  rivalsOf,
+  standsOut,
+} from './headline';
+import { packsBoughtBy, type Pack } from './packs';
 import { isByMeasure, type Price } from './prices';
 import { readingsOf } from './readings';
 import type { Tag } from './tag';
@@ -31,7 +36,9 @@ function confirmedOffer(
         return {
           minor,
           alternatives: [],
-          doubtful: !rivalsOf(headline, tag).every(isWitness),
+          doubtful:
+            mayNotBeAsked(headline, tag) ||
+            !rivalsOf(headline, tag).every(isWitness),
           pack: { ...pack, contested: false },
         };
       }
@@ -63,6 +70,7 @@ function likeliestOffer(tag: Tag, headline: Price, pack?: Pack): Offer {
       isContradicted ||
       isUnclear(headline.line) ||
       mayBeSmallPrint(headline, tag) ||
+      mayNotBeAsked(headline, tag) ||
       rivalsOf(headline, tag).length > 0,
     pack: pack && { ...pack, contested: pack.contested || isContradicted },
   };
@@ -83,12 +91,7 @@ export function settleOffer(
     const alternatives = pack ? impliedPrices(tag.prices, pack) : [];
     return { alternatives, doubtful: true, pack };
   }
-  const packs =
-    !pack || isByMeasure(headline.stated)
-      ? loosePacks(headline, tag)
-      : printed.map(each =>
-          isByMeasure(headline) ? { ...each, contested: true } : each,
-        );
+  const packs = packsBoughtBy(headline, printed, tag);
   return (
     confirmedOffer(tag, headline, packs) ??
     likeliestOffer(tag, headline, packs[0])

@@ -75,7 +75,7 @@ export function printedPacks(tag: Tag, name: Rect): Pack[] {
 }
 
 /** The measure that loose goods are sold by, which stands in for a pack. */
-export function loosePacks(headline: Price, { lines, prices }: Tag): Pack[] {
+function loosePacks(headline: Price, { lines, prices }: Tag): Pack[] {
   const unclaimed = lines
     .filter(({ text }) => !/\d/.test(text))
     .flatMap(({ labels }) => labels.flatMap(({ terms }) => terms.per ?? []))
@@ -84,4 +84,19 @@ export function loosePacks(headline: Price, { lines, prices }: Tag): Pack[] {
   // Packets say `each` too, and their size may have been missed.
   const contested = !isByMeasure(headline) && !headline.stated.per;
   return size ? [{ size, quantity: 1, doubtful: false, contested }] : [];
+}
+
+/** What the price can be for: one of the `printed` packs, or a loose measure. */
+export function packsBoughtBy(
+  headline: Price,
+  printed: readonly Pack[],
+  tag: Tag,
+): readonly Pack[] {
+  if (printed.length === 0 || isByMeasure(headline.stated)) {
+    return loosePacks(headline, tag);
+  }
+  // A `per kg` that only stands near it may belong to a figure that was missed.
+  return isByMeasure(headline)
+    ? printed.map(pack => ({ ...pack, contested: true }))
+    : printed;
 }

@@ -42,7 +42,7 @@ function comesNext(last: TagLine, next: TagLine): boolean {
   );
   return shareRow(last, next)
     ? gapAcross(last, next) < height
-    : gapDown(last, next) < 0.7 * height && indent < height;
+    : gapDown(last, next) < 0.7 * next.height && indent < height;
 }
 
 export const startsWithSize = ({ sizes, wording }: TagLine): boolean =>

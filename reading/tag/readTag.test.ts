@@ -234,6 +234,11 @@ describe('a unit price', () => {
     expect(guess?.check).toContain('amount');
   });
 
+  test('does not vouch for a price beside a larger, illegible one', () => {
+    const lines = stack('Butter 250 g', '£1.75', '£7.00/kg', '^?/#');
+    expect(read(lines)).toMatchObject({ amount: '1.75', check: ['amount'] });
+  });
+
   test('of the former price casts no doubt', () => {
     const lines = stack('Butter 250 g', '^£1.50', 'Was £1.75', '£7.00/kg');
     expect(read(lines)).toMatchObject({ amount: '1.50', check: [] });
@@ -358,6 +363,8 @@ describe('the name', () => {
     [['7 Up Regular'], '7 Up Regular'],
     [['Milk 3.25%'], 'Milk 3.25%'],
     [['นม'], 'นม'],
+    [['นม', '1-31 มี.ค. 69'], 'นม'],
+    [['Plain flour', '31 Mar 2026'], 'Plain flour'],
     [
       ['น้ำมันรำข้าวบริสุทธิ์', 'Pure rice bran oil 1 L'],
       'น้ำมันรำข้าวบริสุทธิ์',
@@ -373,6 +380,8 @@ describe('the name', () => {
   });
 
   test.each([
+    ['80 g Crisps Original £2.10', 'Crisps Original'],
+    ['80 กรัม สาหร่ายรสดั้งเดิม ฿2.10', 'สาหร่ายรสดั้งเดิม'],
     ['Plain flour 1 kg only £2.10', 'Plain flour'],
     ['แป้งสาลี 1 กก. ราคา 2.10 บาท', 'แป้งสาลี'],
   ])('may share its line, as in %s', (text, name) => {

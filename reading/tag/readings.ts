@@ -6,7 +6,7 @@ import type { Tag } from './tag';
 interface Readings {
   /** In minor units, likeliest first. */
   minors: number[];
-  /** Whether the second is too likely for the first to pass unchecked. */
+  /** Whether the first is too unsure to pass unchecked. */
   ambiguous: boolean;
 }
 

@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit/math';
+import { percentile } from 'es-toolkit/math';
 import type { ReadingContext } from '../../types/guesses';
 import type { TextLine } from '../../types/recognition';
 import type { CurrencyCode } from '../../types/records';
@@ -50,6 +50,6 @@ export function surveyTag(
     currency,
     lastCurrency: currencies[0] ?? '',
     isThai: texts.some(hasThai),
-    textHeight: heights.length > 0 ? median(heights) : 0,
+    textHeight: heights.length > 0 ? percentile(heights, 50) : 0,
   };
 }

@@ -1,13 +1,15 @@
 import { sumBy } from 'es-toolkit/math';
-import { LATIN } from '../print/text';
+import { WORD_EDGE } from '../print/text';
 
-/** What a tag says an amount is. An `aside` is a saving, a deposit or a fee. */
+/**
+ * What a tag says an amount is. A `member` price needs a card, a coupon or
+ * another purchase. An `aside` is a saving, a deposit or a fee.
+ */
 export type Role = 'today' | 'member' | 'regular' | 'unit' | 'former' | 'aside';
 
 /** A pattern's source for whole Latin words, and for Thai ones anywhere. */
 export const words = (...sources: string[]): string =>
-  `(?:(?<![${LATIN}])|(?![${LATIN}]))(?:${sources.join('|')})` +
-  `(?:(?<![${LATIN}])|(?![${LATIN}]))`;
+  `${WORD_EDGE}(?:${sources.join('|')})${WORD_EDGE}`;
 
 /** An earlier role takes its words from the later: `non-member`, `ลดเหลือ`. */
 export const ROLE_WORDS: Readonly<Record<Role, string>> = {
@@ -16,15 +18,16 @@ export const ROLE_WORDS: Readonly<Record<Role, string>> = {
     'enhetspris|soit|(?:ราคา)?(?:ต่อ|/)หน่วย|เฉลี่ย',
   ),
   former: words(
-    'was|before|previously|orig(?:inal(?:ly)?)?|rrp|msrp|compare at|elsewhere',
-    'statt|uvp|avant|antes|før|(?:ลด)?จาก|(?:ราคา)?เดิม',
+    'was|before|previously|orig(?:inally|inal price)?|rrp|msrp|compare at',
+    'elsewhere|statt|uvp|avant|antes|før|(?:ลด)?จาก|(?:ราคา)?(?<!ดั้ง)เดิม',
   ),
   regular: words(
     'reg(?:ular(?:ly)?)?|normal(?:ly)?|usually|non.?members?|without \\w*card',
     'ord\\.? ?pris|(?:ราคา)?ปกติ',
   ),
   member: words(
-    'members?|\\w*card|club|loyalty|rewards?|coupon|when you buy \\d+|(?:ราคา)?สมาชิก',
+    'members?|\\w*card|club|loyalty|rewards?|coupon|when you buy \\d+',
+    '(?:ราคา)?สมาชิก',
   ),
   today: words(
     'now|only|sale|special|you ?pay|(?:retail|sell|item|total|your|our) ?price',
@@ -54,6 +57,9 @@ const NEVER_IN_A_NAME = new RegExp(
     'prices?|\\w*pris|\\w*preis|prix|prijs|precio|prezzo|preço',
     'valid|until|thru|expires?|exp|offer|best before|limit \\d|upc|sku|plu',
     'produc[et] of|made in|(?:ltd|inc|llc|plc|gmbh|a/?s|ab)\\.?$',
+    // A day of a month: 31 Mar, 31 มี.ค.
+    '\\d ?(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)',
+    '\\d ?(?:[กตธพมส]|มี|มิ|เม)\\.[คพย]\\.',
     'ราคา|วันที่|วันนี้|ตั้งแต่|ถึง ?\\d|หมดเขต|รหัส|บริษัท|จำกัด|สาขา|โปรโมชั่?น',
   ),
   'i',
@@ -64,9 +70,9 @@ const SALES_WORD = new RegExp(
   [
     ...Object.values(ROLE_WORDS),
     words(
-      'new|low(?:er)?|every ?day|clearance|reduced|rollback|deal|promo(?:tion)?|bargain',
+      'new|low(?:er)?|every ?day|clearance|reduced|rollback|deal|bargain',
       'buy|get|any|mix|match|you|when|with|for|or|and|per|plus|tax|vat|incl?',
-      'net|wt|weight|size|item|unit|retail|instant|ends',
+      'net|wt|weight|size|item|unit|retail|instant|ends|promo(?:tion)?',
       'aktion|angebot|oferta|offerta|tilbud',
       'สินค้า|ขนาด|น้ำหนัก|ปริมาณ|สุทธิ|ซื้อ|ใหม่|สุดคุ้ม|บาท',
     ),
