@@ -32,6 +32,7 @@ export interface Assessment {
 }
 
 const FAR_PERCENT = 300;
+const PLAUSIBLE_PERCENT = 200;
 const SLIPS_OF_THE_POINT = [100, 10, 1000];
 
 /** Refused until the draft has a readable price, currency and size. */
@@ -63,7 +64,7 @@ export function assess(
 }
 
 function farFrom(usual: UnitPrice, offer: Offer): FarFromUsual | null {
-  const direction = farDirection(usual, offer);
+  const direction = offBy(FAR_PERCENT, usual, offer);
   if (direction === null) {
     return null;
   }
@@ -72,18 +73,20 @@ function farFrom(usual: UnitPrice, offer: Offer): FarFromUsual | null {
   ).find(
     priceMinor =>
       Number.isInteger(priceMinor) &&
-      farDirection(usual, { ...offer, priceMinor }) === null,
+      offBy(PLAUSIBLE_PERCENT, usual, { ...offer, priceMinor }) === null,
   );
   return { direction, likelyMinor };
 }
 
-function farDirection(
+/** Which way an offer is off, if one of it and the usual is `percent` of the other. */
+function offBy(
+  percent: number,
   usual: UnitPrice,
   offer: Offer,
 ): FarFromUsual['direction'] | null {
   const price = unitPriceOf(offer);
-  if (comparePrices(price, usual, FAR_PERCENT) >= 0) {
+  if (comparePrices(price, usual, percent) >= 0) {
     return 'over';
   }
-  return comparePrices(usual, price, FAR_PERCENT) >= 0 ? 'under' : null;
+  return comparePrices(usual, price, percent) >= 0 ? 'under' : null;
 }

@@ -2,7 +2,7 @@ import { TOUCH_TARGET } from '../constants/layout';
 import { stylesFor } from './stylesFor';
 
 export const useButtonStyles = stylesFor(palette => ({
-  wide: { minHeight: 50, gap: 8, borderWidth: 1 },
+  wide: { minHeight: 50, paddingHorizontal: 4, borderWidth: 1 },
   main: { backgroundColor: palette.primary, borderColor: palette.primary },
   danger: { backgroundColor: palette.error, borderColor: palette.error },
   outlined: { backgroundColor: palette.card, borderColor: palette.outline },

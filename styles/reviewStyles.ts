@@ -5,9 +5,6 @@ export const useReviewStyles = stylesFor(palette => ({
   form: { paddingBottom: 10 },
   formRow: { paddingHorizontal: PAGE_PADDING, paddingVertical: 6 },
   position: { marginRight: 10 },
-  pair: { flexDirection: 'row', gap: 10 },
-  wider: { flex: 4 },
-  narrower: { flex: 3 },
   crop: {
     flexDirection: 'row',
     height: 104,

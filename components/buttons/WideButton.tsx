@@ -12,6 +12,9 @@ const LOOK = {
   plainDanger: { face: 'outlined', ink: 'error' },
 } as const;
 
+/** Any larger, and a word breaks when three buttons share a small phone. */
+const LARGEST_TEXT_IN_A_ROW = 1.6;
+
 interface Props {
   title: string;
   kind?: keyof typeof LOOK;
@@ -51,6 +54,7 @@ export function WideButton({
       <Words
         kind="button"
         colour={ink}
+        maxFontSizeMultiplier={inRow ? LARGEST_TEXT_IN_A_ROW : undefined}
         style={[layout.centredText, layout.shrink]}
       >
         {title}

@@ -77,7 +77,7 @@ export function MonthCalendar({
           onPress={() => setMonth(month.add(1, 'month'))}
         />
       </View>
-      <View aria-hidden style={styles.week}>
+      <View aria-hidden style={styles.sideBySide}>
         {weeks[0].map(date => (
           <Words
             key={date.day()}
@@ -90,7 +90,7 @@ export function MonthCalendar({
         ))}
       </View>
       {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
+        <View key={row} style={styles.sideBySide}>
           {week.map(renderDay)}
         </View>
       ))}

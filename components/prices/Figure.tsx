@@ -3,6 +3,8 @@ import type { StyleProp, TextStyle } from 'react-native';
 import { textStyles } from '../../styles/textStyles';
 import { Words } from '../Words';
 
+const LONGEST_HEADLINE = 19;
+
 interface Props {
   kind?: 'price' | 'headline';
   style?: StyleProp<TextStyle>;
@@ -12,10 +14,11 @@ interface Props {
 
 /** A price in heavy digits, with its currency and unit smaller and quieter. */
 export function Figure({
-  kind = 'price',
+  kind: wanted = 'price',
   style,
   children,
 }: Props): ReactElement {
+  const kind = children.length > LONGEST_HEADLINE ? 'price' : wanted;
   const [, currency, digits, unit] =
     /^(\D*)([\d.,]*)(.*)$/.exec(children) ?? [];
   const quiet = {

@@ -166,6 +166,7 @@ body > div:not(:empty) {
     display: block;
     align-content: safe center;
     width: 330px;
+    background: none;
   }
 
   #tools > a {

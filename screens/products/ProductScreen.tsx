@@ -68,7 +68,7 @@ function ProductDetail({ product }: { product: ProductHistory }) {
             <Words role="heading" kind="heading" colour="primary">
               {t('products.detail.history')}
             </Words>
-            <Words kind="small" colour="quiet">
+            <Words kind="small" colour="quiet" style={layout.shrink}>
               {t('products.detail.historyHint')}
             </Words>
           </View>

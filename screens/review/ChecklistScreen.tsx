@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { WideButton } from '../../components/buttons/WideButton';
+import { FieldPair } from '../../components/forms/FieldPair';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { currentDay } from '../../domain/days';
@@ -68,13 +69,12 @@ function ChecklistForm({ checklist }: { checklist: Checklist }) {
         <View style={styles.formRow}>
           <MerchantField isLast />
         </View>
-        <View style={[styles.formRow, styles.pair]}>
-          <View style={styles.wider}>
+        <View style={styles.formRow}>
+          <FieldPair>
             <DateField />
-          </View>
-          <View style={styles.narrower}>
+
             <CurrencyField />
-          </View>
+          </FieldPair>
         </View>
         <ChecklistLines checklist={checklist} />
       </ScrollView>

@@ -4,7 +4,7 @@ import { SAMPLE_DRAWINGS } from '../../dev/samples/drawings';
 import { photograph } from '../../dev/samples/photograph';
 
 const STATIC_FILE =
-  /^\/(@vite\/client|.*\.(m?js|tsx?|json|css|ttf|jpg|wasm|onnx|txt|gz))?$/;
+  /^\/(@vite\/client|.*\.(m?js|tsx?|json|css|ttf|jpg|png|wasm|onnx|txt|gz))?$/;
 const VITES_OWN_QUERY =
   /^(v=[\da-f]{8}|t=\d{13}|import|url|worker_file|type=module)?$/;
 

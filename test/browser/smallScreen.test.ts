@@ -4,9 +4,9 @@ const { openApp } = servePreview();
 const SMALL = { width: 320, height: 568 };
 const KEYBOARD_UP = { width: 320, height: 568 - 260 };
 
-/** Text that sticks out of the screen, or out of its own box. Chips scroll. */
+/** Text that sticks out of the screen, or out of its own box. Chips and fields scroll. */
 const overflowing = page =>
-  page.locator('#root [dir=auto]:visible').evaluateAll(texts =>
+  page.locator('#root [dir=auto]:not(input):visible').evaluateAll(texts =>
     texts
       .filter(
         text =>

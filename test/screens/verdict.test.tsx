@@ -78,7 +78,9 @@ test('a price far from the usual gets a warning with the likely one', async () =
   expect(isShown(/your usual, or/)).toBe(false);
 
   await type({ Price: '0.71' });
-  sees('This is a third of your usual, or less. Did you mean 7.10?');
+  sees('This is a third of your usual, or less. Check the price and the size.');
+  await type({ Price: '0.27' });
+  sees(/Did you mean 2\.70\?/);
   await tap('Save');
   sees('Saved');
 });

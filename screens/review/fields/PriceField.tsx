@@ -1,14 +1,13 @@
 import { compact, uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipRow, type Chip } from '../../../components/buttons/ChipRow';
+import { FieldPair } from '../../../components/forms/FieldPair';
 import { TextBox } from '../../../components/forms/TextBox';
 import { showPack } from '../../../components/prices/wording';
 import { showAmount } from '../../../domain/money';
 import { offerFields } from '../../../review/draft';
 import { useCapture } from '../../../store/context';
-import { useReviewStyles } from '../../../styles/reviewStyles';
 import { CurrencyField } from './CurrencyField';
 import {
   useDraftField,
@@ -19,17 +18,14 @@ import {
 } from './useDraftField';
 
 export function PriceField(): ReactElement {
-  const styles = useReviewStyles();
   return (
-    <View style={styles.pair}>
-      <View style={styles.wider}>
+    <FieldPair>
+      <>
         <AmountBox />
         <AmountChips />
-      </View>
-      <View style={styles.narrower}>
-        <CurrencyField />
-      </View>
-    </View>
+      </>
+      <CurrencyField />
+    </FieldPair>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipRow } from '../../../components/buttons/ChipRow';
+import { FieldPair } from '../../../components/forms/FieldPair';
 import { TextBox } from '../../../components/forms/TextBox';
 import { showSize } from '../../../components/prices/wording';
 import { Words } from '../../../components/Words';
@@ -10,7 +10,6 @@ import { readQuantity } from '../../../domain/sizes';
 import { sizeFields } from '../../../review/draft';
 import { unitTypedIn } from '../../../review/typedSize';
 import { useFormStyles } from '../../../styles/formStyles';
-import { useReviewStyles } from '../../../styles/reviewStyles';
 import {
   useDraftField,
   useFill,
@@ -20,7 +19,6 @@ import {
 
 export function SizeField(): ReactElement {
   const { t } = useTranslation();
-  const styles = useReviewStyles();
   const { below } = useFormStyles();
   const fill = useFill();
   const size = useDraftField('size');
@@ -35,25 +33,22 @@ export function SizeField(): ReactElement {
 
   return (
     <>
-      <View style={styles.pair}>
-        <View style={styles.wider}>
-          <TextBox
-            {...size}
-            {...useNext('quantity')}
-            inputMode="decimal"
-            placeholder={t('review.optional')}
-            onChangeText={typeSize}
-          />
-        </View>
-        <View style={styles.narrower}>
-          <TextBox
-            {...quantity}
-            {...useNext('merchant')}
-            inputMode="numeric"
-            selectTextOnFocus
-          />
-        </View>
-      </View>
+      <FieldPair>
+        <TextBox
+          {...size}
+          {...useNext('quantity')}
+          inputMode="decimal"
+          placeholder={t('review.optional')}
+          onChangeText={typeSize}
+        />
+
+        <TextBox
+          {...quantity}
+          {...useNext('merchant')}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      </FieldPair>
       {packs.ok && packs.value > 1 && (
         <Words kind="small" colour="quiet" style={below}>
           {t('review.totalForAll', { quantity: packs.value })}
