@@ -90,8 +90,8 @@ export const rivalsOf = (headline: Price, tag: Tag): Price[] =>
         (looksLikeMoney(price) && differByCard(price, headline))),
   );
 
-export const standsOut = ({ line }: Price, { textHeight }: Tag): boolean =>
-  line.height >= 1.5 * textHeight;
+export const standsOut = ({ line }: Price, { largeTextHeight }: Tag): boolean =>
+  line.height >= 1.5 * largeTextHeight;
 
 /** A much larger figure or smudge, which may be the price, misread. */
 const dwarfs = (line: TagLine, price: Price): boolean =>

@@ -56,7 +56,7 @@ function placing(
   const oversize = Math.max(1, typeHeightOf(paragraph) / largest);
   const side = weigh([
     [area.y > centreY(price), 0.6],
-    [area.x > rightOf(price), 0.6],
+    [area.x > rightOf(price), 0.4],
   ]);
   return side / (1 + distance ** 2) / oversize ** 2;
 }

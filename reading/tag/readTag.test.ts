@@ -182,6 +182,10 @@ describe('the amount', () => {
 
   test.each([
     ['the engine is unsure', [{ ...at('$4.25', 0, 40, 80), confidence: 0.6 }]],
+    [
+      'it stands out from small print alone',
+      [at('40 g', 0, 24, 10), at('4.25', 0, 90, 24)],
+    ],
     ['it is small and has no mark', [at('4.25', 0, 90)]],
     [
       'a larger figure is illegible',

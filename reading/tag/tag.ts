@@ -21,8 +21,9 @@ export interface Tag {
   /** The shopper's, which hints at where a tag with no mark hangs. */
   lastCurrency: CurrencyCode;
   isThai: boolean;
-  /** The height of its ordinary print, or 0 if it has only figures. */
+  /** The heights of its ordinary and its larger words, or 0 if it has none. */
   textHeight: number;
+  largeTextHeight: number;
 }
 
 /** Lines are compared in pairs, so only this many of the tallest are read. */
@@ -50,6 +51,7 @@ export function surveyTag(
     currency,
     lastCurrency: currencies[0] ?? '',
     isThai: texts.some(hasThai),
-    textHeight: heights.length > 0 ? percentile(heights, 50) : 0,
+    textHeight: percentile(heights, 50) || 0,
+    largeTextHeight: percentile(heights, 75) || 0,
   };
 }
