@@ -24,10 +24,7 @@ export interface Spec extends TurboModule {
   sample(patch: Patch): Promise<number[]>;
   findText(patch: Patch, threshold: number): Promise<number[]>;
   scoreSteps(patch: Patch, threshold: number): Promise<number[]>;
-  readLine(
-    patch: Patch,
-    language: string,
-  ): Promise<{ text: string; confidence: number }>;
+  readThai(patch: Patch): Promise<{ text: string; confidence: number }>;
 }
 
 /** Null on iOS. */

@@ -28,11 +28,11 @@ async function decode(imageUri: string) {
   return canvas.getImageData(0, 0, width, height);
 }
 
-const tesseractOptions = () => ({
+const tesseractOptions = {
   workerPath: '/engine/worker.min.js',
   corePath: '/engine/tesseract-core-simd.wasm.js',
   workerBlobURL: false,
   langPath: '/engine',
-});
+};
 
 expose(createWasmEngine({ runtime, readModel, tesseractOptions, decode }));

@@ -12,9 +12,7 @@ runtime.env.wasm.numThreads = 1;
 export const nodeHost: Host = {
   runtime,
   readModel: name => readFile(MODEL_FILES[name]),
-  tesseractOptions: language => ({
-    langPath: path.dirname(MODEL_FILES[language]),
-  }),
+  tesseractOptions: { langPath: path.dirname(MODEL_FILES.thai) },
   async decode(file) {
     const image = sharp(file, { autoOrient: true, limitInputPixels: false });
     refuseOversized(await image.metadata());

@@ -1,6 +1,5 @@
 import Tesseract from 'tesseract.js';
 import type {
-  Language,
   Patch,
   TextEngine,
 } from '../../services/recognition/pipeline/engine';
@@ -9,7 +8,7 @@ import { createPainter, type ColourImage, type GreyImage } from './patches';
 
 /** What Node and the browser each do in their own way. */
 export interface Host extends PaddleHost {
-  tesseractOptions(language: Language): Partial<Tesseract.WorkerOptions>;
+  tesseractOptions: Partial<Tesseract.WorkerOptions>;
   decode(imageUri: string): Promise<ColourImage>;
 }
 
@@ -22,23 +21,21 @@ function toPgm({ pixels, width, height }: GreyImage) {
   return file as Buffer;
 }
 
-async function startTesseract(language: Language, host: Host) {
-  const worker = await Tesseract.createWorker(
-    language,
-    Tesseract.OEM.LSTM_ONLY,
-    { ...host.tesseractOptions(language), cacheMethod: 'none' },
-  );
+async function startTesseract(host: Host) {
+  const worker = await Tesseract.createWorker('tha', Tesseract.OEM.LSTM_ONLY, {
+    ...host.tesseractOptions,
+    cacheMethod: 'none',
+  });
   await worker.setParameters({ tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE });
   return worker;
 }
 
 async function loadModels(host: Host) {
-  const [paddle, tha, eng] = await Promise.all([
+  const [paddle, tesseract] = await Promise.all([
     startPaddleOcr(host),
-    startTesseract('tha', host),
-    startTesseract('eng', host),
+    startTesseract(host),
   ]);
-  return { paddle, tha, eng };
+  return { paddle, tesseract };
 }
 
 /** Android's text engine, on onnxruntime-web and tesseract.js. */
@@ -63,8 +60,7 @@ export function createWasmEngine(
     async unload() {
       await Promise.all([
         models?.paddle.release(),
-        models?.tha.terminate(),
-        models?.eng.terminate(),
+        models?.tesseract.terminate(),
       ]);
     },
     async openPhoto(imageUri) {
@@ -84,8 +80,8 @@ export function createWasmEngine(
     async scoreSteps(patch, threshold) {
       return models.paddle.scoreSteps(paint(patch), threshold);
     },
-    async readLine(patch, language) {
-      const { data } = await models[language].recognize(toPgm(paint(patch)));
+    async readThai(patch) {
+      const { data } = await models.tesseract.recognize(toPgm(paint(patch)));
       return { text: data.text, confidence: data.confidence / 100 };
     },
   };

@@ -18,8 +18,6 @@ export interface Patch extends Extent, Levels {
   region: Region;
 }
 
-export type Language = 'tha' | 'eng';
-
 export interface Reading {
   text: string;
   /** From 0 to 1. */
@@ -48,6 +46,6 @@ export interface TextEngine {
    * right, three numbers each: step, class and score.
    */
   scoreSteps(patch: Patch, threshold: number): Promise<number[]>;
-  /** What Tesseract reads in a patch of one line. */
-  readLine(patch: Patch, language: Language): Promise<Reading>;
+  /** What Tesseract's Thai model reads in a patch of one line. */
+  readThai(patch: Patch): Promise<Reading>;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Box, Extent } from '../../../types/geometry';
 import type { Patch, Region } from './engine';
 
@@ -98,3 +99,37 @@ export const toBox = ({ centreX, centreY, ...shape }: Region): Box => ({
   y: centreY - shape.height / 2,
   ...shape,
 });
+
+export const aspectOf = ({ width, height }: Extent): number => width / height;
+
+/** Whether the centre of `inner` lies in `outer`. */
+export function holds(outer: Region, inner: Region): boolean {
+  const { left, top } = boundsIn(outer, [
+    { x: inner.centreX, y: inner.centreY },
+  ]);
+  return Math.abs(left) < outer.width / 2 && Math.abs(top) < outer.height / 2;
+}
+
+/** Negative where the two overlap. */
+export function gapBetween(one: Region, other: Region): number {
+  const { left, top, right, bottom } = boundsIn(one, cornersOf(other));
+  return Math.max(
+    Math.max(left, -right) - one.width / 2,
+    Math.max(top, -bottom) - one.height / 2,
+  );
+}
+
+/** The way that regions run on the whole, as the angle nearest to `near`. */
+export function meanAxis(
+  regions: Region[],
+  near = 0,
+  weightOf = (region: Region): number => region.width,
+): number {
+  // Doubling the angles makes opposite directions agree.
+  const sum = (wave: (angle: number) => number) =>
+    sumBy(
+      regions,
+      region => weightOf(region) * wave(2 * (region.angle - near)),
+    );
+  return near + Math.atan2(sum(Math.sin), sum(Math.cos)) / 2;
+}

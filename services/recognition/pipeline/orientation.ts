@@ -1,0 +1,38 @@
+import type { Region } from './engine';
+import { inked, meanScore, SURE } from './glyphs';
+import { readRegion, type Line } from './lines';
+import { upsideDown } from './regions';
+import type { Scan } from './scan';
+
+/** Characters that look like no other when turned over. */
+const ONE_WAY = /[2-57A-GKPRTYaef-krt]/;
+/** A level photo is seldom upside down, so that takes this many more glyphs. */
+const BENEFIT_OF_DOUBT = 3;
+
+const sureGlyphs = ({ glyphs }: Line) =>
+  inked(glyphs).filter(({ score }) => score > SURE).length;
+
+const readsWell = (line: Line) =>
+  sureGlyphs(line) >= 5 &&
+  meanScore(line.glyphs) > SURE &&
+  ONE_WAY.test(line.text);
+
+/** Whether a sample of a photo's lines reads better the other way up. */
+export async function isUpsideDown(
+  scan: Scan,
+  sample: Region[],
+): Promise<boolean> {
+  const isLevel = sample.every(({ angle }) => Math.abs(angle) < Math.PI / 4);
+  let lead = isLevel ? BENEFIT_OF_DOUBT : 0;
+  for (const region of sample) {
+    const line = await readRegion(scan, region);
+    if (readsWell(line)) {
+      return false;
+    }
+    lead += sureGlyphs(line);
+  }
+  for (const region of sample) {
+    lead -= sureGlyphs(await readRegion(scan, upsideDown(region)));
+  }
+  return lead < 0;
+}
