@@ -64,9 +64,12 @@ describe('what was not read', () => {
     });
   });
 
-  test('a small item number is not a price', () => {
-    expect(read([at('Penne', 0, 0), at('4417', 0, 90, 12)])?.amount).toBeNull();
-  });
+  test.each([at('4417', 0, 90, 12), at('004417 20', 0, 90)])(
+    'the item number $text is not a price',
+    line => {
+      expect(read([at('Penne', 0, 0), line])?.amount).toBeNull();
+    },
+  );
 });
 
 describe('the amount', () => {
@@ -78,7 +81,7 @@ describe('the amount', () => {
     ['$1⁷⁵', '1.75', 'USD'],
     ['$175', '1.75', 'USD'],
     ['1 75', '1.75', null],
-    ['1750', '17.50', null],
+    ['1750 €', '17.50', 'EUR'],
     ['17:50', '17.50', null],
     ['17,-', '17.00', null],
     ['-.75', '0.75', null],
@@ -164,6 +167,7 @@ describe('the amount', () => {
 
   test.each([
     ['may be dear', ['Stand mixer', '^$349'], '3.49', '349.00'],
+    ['may be whole', ['Green tea 40 g', '^2149'], '21.49', '2149.00'],
     ['may hold satang', ['Green tea', '^฿4250'], '4250.00', '42.50'],
     ['may have lost its p', ['Green tea', '^85', 'Was £1'], '0.85', '85.00'],
     ['has an equal', ['Green tea', '^£2.00', '^£3.00'], '2.00', '3.00'],

@@ -59,9 +59,7 @@ export function readingsOf(
       ? perhaps(inCents, whole)
       : perhaps(whole, inCents);
   }
-  // Whole thousands are printed with a separator.
   const isTooDearIfWhole =
-    figure.length > 3 ||
-    (hasLargeUnits && tag.lines.some(({ sizes }) => sizes.length > 0));
+    hasLargeUnits && tag.lines.some(({ sizes }) => sizes.length > 0);
   return isTooDearIfWhole ? surely(inCents, whole) : perhaps(inCents, whole);
 }

@@ -55,7 +55,7 @@ export function takeApart(
     return parts;
   };
 
-  take([...rest.matchAll(NOT_MONEY)].map(spanOf));
+  const codes = take([...rest.matchAll(NOT_MONEY)].map(spanOf));
   const counts = take(findCounts(rest));
   const measures = take(findMeasures(rest, currency));
   const sizes = take(findSizes(rest, currency));
@@ -70,9 +70,10 @@ export function takeApart(
 
   // Among a product's words, `7` and `Special` are part of its name.
   const wording = wordingOf(rest);
+  const isLoneNumber = !wording && codes.length === 0 && numbers.length === 1;
   return {
     ...line,
-    amounts: !wording && numbers.length === 1 ? numbers : money,
+    amounts: isLoneNumber ? numbers : money,
     labels: [...counts, ...measures, ...(wording ? rolesBesideMoney : roles)],
     sizes,
     wording,
