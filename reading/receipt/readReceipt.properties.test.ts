@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { LIMITS } from '../../constants/limits';
 import { amountText, readPrice } from '../../domain/money';
 import type { TextLine } from '../../types/recognition';
-import * as cells from './cells';
-import * as entries from './entries';
+import * as entries from './entries/entries';
 import { readReceipt } from './readReceipt';
+import * as cells from './rows/cells';
 import { CUTS, print, SHOPPER, turn } from './tillRoll.test.helper';
 
 interface Bought {

@@ -119,7 +119,7 @@ test('unclear print is marked unless it adds up', () => {
   const unclear = (text: string) =>
     print(text).map(line => ({ ...line, confidence: 0.5 }));
   expect(itemsIn(unclear('TWINE  4.00'))).toEqual([
-    'TWINE 4.00 check name amount',
+    'TWINE 4.00 check amount name',
   ]);
   expect(itemsIn(unclear('TWINE  4.00\nTOTAL  4.00'))).toEqual([
     'TWINE 4.00 check name',
@@ -127,17 +127,28 @@ test('unclear print is marked unless it adds up', () => {
 });
 
 test.each([
-  ['2.B0', '1.20', ['4.00', '2.50', '1.20']],
-  ['250', '120', ['4.00', '2.50', '1.20']],
-  ['2.B0', '1.Z0', ['4.00']],
+  ['2.B0', '11.95', ['4.00', '2.50 check amount', '11.95']],
+  ['250', '11 95', ['4.00', '2.50 check amount', '11.95 check amount']],
+  ['82.50', '11.95', ['4.00', '2.50 check amount', '11.95']],
+  [
+    '7.85',
+    '11.95',
+    ['4.00 check amount', '7.85 check amount', '11.95 check amount'],
+  ],
 ])(
-  'the total makes %s and %s into %j, all marked',
-  (seeds, labels, amounts) => {
-    const { items } = read(
-      `TWINE   4.00\nSEEDS   ${seeds}\nLABELS  ${labels}\nTOTAL   7.70`,
-    );
-    expect(items).toMatchObject(
-      amounts.map(amount => ({ amount, check: ['amount'] })),
-    );
+  'the total makes an unclear %s, and %s, into %j',
+  (second, third, amounts) => {
+    const lines = print(
+      `TWINE    4.00\nSEEDS    ${second}\nSHEARS  ${third}\nTOTAL   18.45`,
+    ).map(line => ({
+      ...line,
+      confidence: line.text === second ? 0.5 : 1,
+    }));
+    const { items } = readReceipt(lines, SHOPPER);
+    expect(
+      items.map(({ amount, check }) =>
+        check.includes('amount') ? `${amount} check amount` : amount,
+      ),
+    ).toEqual(amounts);
   },
 );

@@ -205,4 +205,31 @@ testReceipts([
     ['Toastie 4.50'],
     '4.50',
   ],
+  [
+    'a running total in unknown words',
+    `
+    TWINE                             4.00
+    DELSUM                            4.00
+    SEEDS                             2.50
+    TOTAL                             6.50`,
+    ['TWINE 4.00', 'SEEDS 2.50'],
+    '6.50',
+  ],
+  [
+    'a lost weight that the price gives',
+    `
+    PLUMS  @ 4.00/kg                  2.40`,
+    ['PLUMS [0.6 kg] 2.40 check size'],
+    null,
+  ],
+  [
+    'stray numbers that add up to the scrap of a total',
+    `
+    Till                                 5
+    TWINE                             4.00
+    SEEDS                             2.50
+    TOTAL                                5`,
+    ['TWINE 4.00', 'SEEDS 2.50'],
+    null,
+  ],
 ]);

@@ -4,11 +4,11 @@ import type { ReadingContext, ReceiptGuess } from '../../types/guesses';
 import type { TextLine } from '../../types/recognition';
 import { findCurrency } from '../print/currency';
 import { levelPage } from '../print/page';
-import { readBill } from './bill';
-import { findDate } from './date';
-import { itemsOf } from './items';
-import { findMerchant } from './merchant';
-import { findRows } from './rows';
+import { readBill } from './bill/bill';
+import { itemsOf } from './items/items';
+import { findRows } from './rows/rows';
+import { findDate } from './sale/date';
+import { findMerchant } from './sale/merchant';
 
 /** Several times what the longest receipt in one photo holds. */
 const MOST_LINES = 3000;

@@ -1,4 +1,4 @@
-import { LATIN, matchInTurn } from '../print/text';
+import { LATIN, matchInTurn } from '../../print/text';
 
 /** A date as printed. The year may be short, or Buddhist. */
 export interface PrintedDate {

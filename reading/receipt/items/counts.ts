@@ -1,6 +1,6 @@
-import { labelIn, SOLD_BY } from './labels';
-import { isWorkedOut, type Purchase } from './purchases';
-import { countAt } from './rates';
+import { isWorkedOut, type Purchase } from '../bill/purchases';
+import { labelIn, SOLD_BY } from '../entries/labels';
+import { countAt } from '../entries/rates';
 
 /** How many of something were bought, and its label without that number. */
 export interface Count {

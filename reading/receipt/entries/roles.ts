@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
-import { LATIN, THAI } from '../print/text';
+import { LATIN, THAI } from '../../print/text';
 import { COMMON_WORDS, SURE_WORDS, type Sense } from './vocabulary';
 
 /** What a row is. `goods` is any row that is not in the till's own words. */
@@ -81,7 +81,9 @@ function lookUpThai(run: string): (Keyword | undefined)[] {
 
 /** The senses of a label's keywords, unless they are part of a product's name. */
 function sensesOf(label: string): Set<Sense> {
-  const text = skeletonOf(label).replace(/\b(sub|sous)\W+(?=t)/, 'sub');
+  const text = skeletonOf(label)
+    .replace(/\b(sub|sous)[ -]+(?=t)/, 'sub')
+    .replace('tax invoice', 'invoice');
   const spacedOut = BY_SPELLING.get(text.replace(/[ .:()]/g, ''));
   const words = spacedOut
     ? [spacedOut]

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import { gapAcross } from '../print/rects';
+import { gapAcross } from '../../print/rects';
 import { driftFrom, hasRoomFor, levelOf, type Cell } from './cells';
 
 /** A figure and the row that it ends, if any. */
@@ -18,7 +18,7 @@ interface Path {
 
 const START: Path = { cost: 0 };
 /** Paper bends slowly, so a change of drift costs more than drift itself. */
-const COST = { drift: 0.2, changeOfDrift: 4, standingAlone: 1.5 };
+const COST = { drift: 0.2, changeOfDrift: 4, standingAlone: 1 };
 /** How many rows above and below a figure could be its own. */
 const REACH = 2;
 const MOST_DRIFT = 1;

@@ -1,14 +1,14 @@
 import { medianBy } from 'es-toolkit/math';
-import type { CurrencyCode } from '../../types/records';
-import { rightOf } from '../print/rects';
-import { blankOut } from '../print/text';
-import { isFigure } from './cells';
+import type { CurrencyCode } from '../../../types/records';
+import { rightOf } from '../../print/rects';
+import { blankOut } from '../../print/text';
+import { isFigure } from '../rows/cells';
+import type { Row } from '../rows/rows';
 import { findColumnRate } from './columns';
 import { findEnding, type Notation } from './endings';
 import { isName, labelIn } from './labels';
 import { explains, findRates, type Rate } from './rates';
 import { roleOf, type Role } from './roles';
-import type { Row } from './rows';
 
 /** What one row says. */
 export interface Entry extends Row {

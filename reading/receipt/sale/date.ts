@@ -1,10 +1,10 @@
 import { maxBy, uniq } from 'es-toolkit/array';
-import { isDay } from '../../domain/days';
-import type { CurrencyCode, Day } from '../../types/records';
-import { THAI } from '../print/text';
-import { isClear } from './cells';
+import { isDay } from '../../../domain/days';
+import type { CurrencyCode, Day } from '../../../types/records';
+import { THAI } from '../../print/text';
+import { isClear } from '../rows/cells';
+import type { Row } from '../rows/rows';
 import { findDates, type PrintedDate } from './dateSpellings';
-import type { Row } from './rows';
 
 /** How the shop's country writes dates. */
 interface Custom {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { meanBy, medianBy, sumBy } from 'es-toolkit/math';
-import type { PrintedLine } from '../print/page';
-import { centreX, centreY, enclose, gapAcross } from '../print/rects';
+import type { PrintedLine } from '../../print/page';
+import { centreX, centreY, enclose, gapAcross } from '../../print/rects';
 
 /** A piece of a row: the whole of it, or one of its columns. */
 export interface Cell extends PrintedLine {
@@ -18,7 +18,7 @@ const NEIGHBOURS = 6;
 /** The trust put in paper lying flat: that of a line 4 times as wide as high. */
 const TRUST_IN_FLAT = 16;
 const MOST_COLUMNS = 12;
-const FIGURE = /^\D{0,4}[\d,. ]*[.,] ?\d\d\D{0,5}$/;
+const FIGURE = /^\D{0,4}(?:\d[,. ]?)*[.,] ?\d\d\D{0,5}$/;
 
 export const isClear = ({ confidence }: { confidence: number }): boolean =>
   confidence >= CLEAR;

@@ -33,7 +33,7 @@ export const SURE_WORDS: Partial<Record<Sense, string>> = {
   saving: 'saving savings saved',
   note: 'tare คะแนน',
   field: `tel fax cashier invoice receipt
-    ใบเสร็จ ใบกำกับ เลขที่ วันที่ พนักงาน แคชเชียร์ สาขา`,
+    ใบเสร็จ ใบเสร็จรับเงิน ใบกำกับภาษี เลขที่ วันที่ พนักงาน แคชเชียร์ สาขา`,
 };
 
 /** Words that count only among their own kind: `COLGATE TOTAL` is a product. */

@@ -1,10 +1,10 @@
 import { maxBy, takeWhile } from 'es-toolkit/array';
-import type { CurrencyCode } from '../../types/records';
-import { findAmounts } from '../print/amounts';
-import { LATIN, THAI } from '../print/text';
-import type { Entry } from './entries';
-import type { Purchase } from './purchases';
-import { roleOf, skeletonOf } from './roles';
+import type { CurrencyCode } from '../../../types/records';
+import { findAmounts } from '../../print/amounts';
+import { LATIN, THAI } from '../../print/text';
+import type { Entry } from '../entries/entries';
+import { roleOf, skeletonOf } from '../entries/roles';
+import { rowsOf, type Purchase } from './purchases';
 import { isTotal } from './sections';
 
 export interface Discount {
@@ -39,7 +39,7 @@ function createIndex() {
   const byClue = new Map<string, Purchase>();
   return {
     add(purchase: Purchase) {
-      for (const clue of [purchase.named, purchase.priced].flatMap(cluesIn)) {
+      for (const clue of rowsOf(purchase).flatMap(cluesIn)) {
         byClue.set(clue, purchase);
       }
     },

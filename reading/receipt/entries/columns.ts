@@ -1,12 +1,13 @@
-import type { CurrencyCode } from '../../types/records';
-import { MARK } from '../print/currency';
+import type { CurrencyCode } from '../../../types/records';
+import { MARK } from '../../print/currency';
 import { SOLD_BY } from './labels';
-import { explains, inMinorUnits, measureAt, valueOf, type Rate } from './rates';
+import { explains, inMinorUnits, valueOf, type Rate } from './rates';
 
 interface Column {
   start: number;
   value: number;
   hasDecimals: boolean;
+  unit?: string;
 }
 
 const NUMBER = `${MARK}?\\d{1,5}(?:[.,]\\d{1,3}){0,2}%?`;
@@ -16,14 +17,17 @@ const COLUMNS = new RegExp(
   'i',
 );
 
+const COLUMN = new RegExp(`(\\d[\\d.,]*)(?![\\d.,%]) *(${SOLD_BY})?`, 'gi');
+
 /** From right to left. */
 function columnsIn(text: string): Column[] {
   const from = COLUMNS.exec(text)?.index ?? text.length;
-  return [...text.slice(from).matchAll(/\d[\d.,]*(?![\d.,%])/g)]
-    .map(({ 0: figure, index }) => ({
+  return [...text.slice(from).matchAll(COLUMN)]
+    .map(({ 1: figure, 2: unit, index }) => ({
       start: from + index,
       value: valueOf(figure),
       hasDecimals: /[.,]\d\d/.test(figure),
+      unit,
     }))
     .filter(({ value }) => value > 0)
     .reverse();
@@ -47,8 +51,7 @@ export function findColumnRate(
     end: text.length,
     price: inMinorUnits(price.value, currency),
     count: count?.value ?? null,
-    measure:
-      count && measureAt(text.slice(count.start).replace(/ +/, ' '), currency),
+    unit: count?.unit,
   });
   const rates = [
     ...prices.flatMap(price =>

@@ -1,13 +1,19 @@
 import { compact, takeRightWhile, takeWhile } from 'es-toolkit/array';
-import { isClear } from './cells';
-import { isPriced, type Entry } from './entries';
-import { isName } from './labels';
-import type { Role } from './roles';
+import { isPriced, type Entry } from '../entries/entries';
+import { isName } from '../entries/labels';
+import type { Role } from '../entries/roles';
+import { isClear } from '../rows/cells';
 
 /** A receipt's rows, cut where the goods end. */
 export interface Sections {
   list: Entry[];
   footer: Entry[];
+}
+
+interface Sum {
+  entry: Entry;
+  rowsAbove: number;
+  rowsBelow: number;
 }
 
 const CLOSING: readonly Role[] = ['subtotal', 'total', 'charge', 'payment'];
@@ -21,6 +27,7 @@ const MISTAKABLE: readonly Role[] = [
 ];
 /** Tax and service never make a bill this many times larger. */
 const MOST_MARKUP = 1.5;
+const MOST_PAYMENT_ROWS = 4;
 /** Rows and other signs that it takes to rule out a sum by chance. */
 const BEYOND_CHANCE = 3;
 
@@ -64,20 +71,34 @@ function cut(entries: readonly Entry[]): Sections {
 }
 
 /** The rows that pass for goods, but bear the sum of those above them. */
-function unlabelledTotals({ list, footer }: Sections): Entry[] {
-  const labelledTotal = footer.find(isTotal)?.amount ?? 0;
-  const counted = list.filter(entry => isPriced(entry) || amountOf(entry) < 0);
+function findSums(list: readonly Entry[]): Sum[] {
   let sum = 0;
-  return counted.filter((entry, rowsAbove) => {
-    const bearsSum = entry.amount === sum && labelledTotal < sum * MOST_MARKUP;
-    sum += amountOf(entry);
-    const signs = compact([
-      !isName(entry.label) || !isClear(entry),
-      /total/i.test(entry.label),
-      footer.length > 0,
-    ]);
-    return bearsSum && rowsAbove + signs.length >= BEYOND_CHANCE;
-  });
+  return list
+    .filter(entry => isPriced(entry) || amountOf(entry) < 0)
+    .flatMap((entry, at, { length }) => {
+      const bearsSum = entry.amount === sum && entry.rate === null;
+      sum += amountOf(entry);
+      return bearsSum
+        ? { entry, rowsAbove: at, rowsBelow: length - at - 1 }
+        : [];
+    });
+}
+
+function couldBeTotal(
+  { entry, rowsAbove, rowsBelow }: Sum,
+  footer: readonly Entry[],
+): boolean {
+  const labelledTotal = footer.find(isTotal)?.amount ?? 0;
+  const signs = compact([
+    !isName(entry.label) || !isClear(entry),
+    /total/i.test(entry.label),
+    footer.length > 0,
+  ]);
+  return (
+    rowsBelow <= MOST_PAYMENT_ROWS &&
+    labelledTotal < amountOf(entry) * MOST_MARKUP &&
+    rowsAbove + signs.length >= BEYOND_CHANCE
+  );
 }
 
 /** The ways to tell the goods from the rest, likeliest first. */
@@ -91,12 +112,21 @@ export function waysToCut(entries: readonly Entry[]): Sections[] {
 
   const asLabelled = cut(entries);
   const { list, footer } = asLabelled;
+  const sums = findSums(list);
+  const totals = sums.filter(sum => couldBeTotal(sum, footer));
   const listedAs = (role: Role) =>
     list.filter(entry => entry.role === role && amountOf(entry) > 0);
   return [
     asLabelled,
-    // The total's label may be misread, or in another language.
-    ...recast(unlabelledTotals(asLabelled).slice(-1), 'subtotal'),
+    // The label of the total, or of a running one, may be misread or foreign.
+    ...recast(
+      totals.slice(-1).map(sum => sum.entry),
+      'subtotal',
+    ),
+    ...recast(
+      sums.map(sum => sum.entry),
+      'note',
+    ),
     // A product may be named in the till's words, as a `VISA GIFT CARD` is.
     ...recast(list.some(isPriced) ? footer.slice(0, 1) : [], 'goods'),
     ...MISTAKABLE.flatMap(role => recast(listedAs(role), 'goods')),

@@ -1,6 +1,6 @@
-import type { CurrencyCode } from '../../types/records';
-import { findAmounts, type PrintedAmount } from '../print/amounts';
-import { UNIT } from '../print/units';
+import type { CurrencyCode } from '../../../types/records';
+import { findAmounts, type PrintedAmount } from '../../print/amounts';
+import { UNIT } from '../../print/units';
 
 /** Tells a till's amounts from its other numbers. */
 export type Notation = (number: PrintedAmount) => boolean;

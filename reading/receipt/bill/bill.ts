@@ -1,17 +1,18 @@
 import { minBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { CurrencyCode } from '../../types/records';
+import type { CurrencyCode } from '../../../types/records';
+import type { Notation } from '../entries/endings';
+import { readEntries, type Entry } from '../entries/entries';
+import { costAt } from '../entries/rates';
+import type { Row } from '../rows/rows';
 import { discountsAfter, discountsAmong, type Discount } from './discounts';
-import type { Notation } from './endings';
-import { readEntries, type Entry } from './entries';
 import { findPurchases, isWorkedOut, type Purchase } from './purchases';
-import { costAt } from './rates';
-import type { Row } from './rows';
 import { isTotal, waysToCut, type Sections } from './sections';
-import { findSmudged } from './smudges';
 
 /** One way to understand a receipt's sums. Amounts are in minor units. */
 export interface Bill {
+  /** The rows above the total. */
+  list: Entry[];
   purchases: Purchase[];
   /** Those that come off the printed amounts. */
   discounts: Discount[];
@@ -68,6 +69,7 @@ function billsFor(
       const total = minBy(totals, figure => Math.abs(figure - sum)) ?? null;
       const unsettled = left.filter(({ entry }) => entry.role !== 'saving');
       return {
+        list,
         purchases,
         discounts,
         unsettled,
@@ -88,15 +90,6 @@ function billsFor(
   });
 }
 
-/** The gap stays: a total that supplied an amount can vouch for no other. */
-function withSmudged(bill: Bill, list: readonly Entry[]): Bill {
-  const smudged = findSmudged(list, bill.purchases, bill.gap ?? 0);
-  const byRow = new Map(
-    [...bill.purchases, ...smudged].map(one => [one.priced, one]),
-  );
-  return { ...bill, purchases: list.flatMap(row => byRow.get(row) ?? []) };
-}
-
 /**
  * Tills differ in how they print amounts, totals and discounts. Of the ways to
  * read the rows, this takes the first that adds up, or else the likeliest.
@@ -107,17 +100,17 @@ export function readBill(
 ): Bill | undefined {
   let likeliest: Bill | undefined;
   for (const notation of [WITH_DECIMALS, WITH_MARK, BARE]) {
+    // Stray numbers can add up by chance, so a looser notation has to find more.
+    const toBeat = likeliest?.purchases.length ?? 0;
+    const isCredible = ({ purchases, total }: Bill) =>
+      purchases.length > toBeat && (notation !== BARE || total !== null);
     for (const sections of waysToCut(readEntries(rows, currency, notation))) {
-      // Any page has bare numbers. Only a total shows them to be amounts.
-      const bills = billsFor(sections, currency).filter(
-        ({ purchases, total }) =>
-          purchases.length > 0 && (notation !== BARE || total !== null),
-      );
+      const bills = billsFor(sections, currency).filter(isCredible);
       const balanced = bills.find(({ gap }) => gap === 0);
       if (balanced) {
         return balanced;
       }
-      likeliest ??= bills[0] && withSmudged(bills[0], sections.list);
+      likeliest ??= bills.at(0);
     }
   }
   return likeliest;

@@ -1,7 +1,7 @@
 import { minBy, takeWhile, uniq } from 'es-toolkit/array';
-import { isAboutGoods, isPriced, type Entry } from './entries';
-import { isMostlyLetters, isName } from './labels';
-import { costAt, explains, type Rate } from './rates';
+import { isAboutGoods, isPriced, type Entry } from '../entries/entries';
+import { isMostlyLetters, isName } from '../entries/labels';
+import { costAt, explains, type Rate } from '../entries/rates';
 
 /** One thing bought, gathered from the rows that tell of it. */
 export interface Purchase {
@@ -14,6 +14,16 @@ export interface Purchase {
   /** The row with its rate, if it has one. */
   rated: Entry;
 }
+
+export const rowsOf = ({ named, priced, rated }: Purchase): Entry[] => [
+  named,
+  priced,
+  rated,
+];
+
+/** Whether a purchase's own rate comes to its amount. */
+export const isWorkedOut = ({ rated: { rate }, amount }: Purchase): boolean =>
+  rate !== null && explains(rate, amount);
 
 const [UP, DOWN] = [-1, 1] as const;
 type Direction = typeof UP | typeof DOWN;
@@ -131,7 +141,3 @@ export function findPurchases(list: readonly Entry[]): Purchase[] {
   });
   return uniq(list.flatMap(entry => owners.get(entry) ?? []));
 }
-
-/** Whether a purchase's own rate comes to its amount. */
-export const isWorkedOut = ({ rated: { rate }, amount }: Purchase): boolean =>
-  rate !== null && explains(rate, amount);

@@ -1,10 +1,9 @@
-import { decimalsOf } from '../../domain/currencies';
-import { readNumber } from '../../domain/numbers';
-import type { CurrencyCode } from '../../types/records';
-import { MARK } from '../print/currency';
-import { findSizes, type PrintedSize } from '../print/sizes';
-import { LATIN, spanOf, type Span } from '../print/text';
-import { UNIT } from '../print/units';
+import { decimalsOf } from '../../../domain/currencies';
+import { readNumber } from '../../../domain/numbers';
+import type { CurrencyCode } from '../../../types/records';
+import { MARK } from '../../print/currency';
+import { LATIN, spanOf, type Span } from '../../print/text';
+import { UNIT } from '../../print/units';
 import { isName, SOLD_BY } from './labels';
 
 /** How an amount was worked out: `2 @ 1.50`, or `2.31 lb @ 0.58/lb`. */
@@ -13,8 +12,8 @@ export interface Rate extends Span {
   price: number;
   /** How many, or how much. Null where only the price is printed. */
   count: number | null;
-  /** What was weighed or pumped. */
-  measure?: PrintedSize;
+  /** The printed word for what the price buys one of, such as `kg`. */
+  unit?: string;
 }
 
 const EACH = `(?:each|ea|units?)(?![${LATIN}])\\.?`;
@@ -47,15 +46,6 @@ export const inMinorUnits = (
   currency: CurrencyCode | null,
 ): number => price * 10 ** decimalsOf(currency ?? '');
 
-/** The weight or volume that a text starts with. */
-export const measureAt = (
-  text: string,
-  currency: CurrencyCode | null,
-): PrintedSize | undefined =>
-  findSizes(text, currency).find(
-    ({ start, size }) => start === 0 && size.unit !== 'item',
-  );
-
 /** In `Toastie  2 x  9.00`, the figure is what both cost. */
 const endsInAmount = (match: RegExpExecArray): boolean =>
   isName(match.input.slice(0, match.index)) &&
@@ -69,12 +59,12 @@ export function findRates(text: string, currency: CurrencyCode | null): Rate[] {
     if (!match?.groups || endsInAmount(match)) {
       return [];
     }
-    const { count = '', price, deal, lot, unit, per = '' } = match.groups;
+    const { count = '', price, deal, lot, unit, per } = match.groups;
     return {
       ...spanOf(match),
       price: inMinorUnits(valueOf(price), currency) / Number(deal ?? lot ?? 1),
       count: valueOf(count) || null,
-      measure: measureAt(count.replace(' ', '') + (unit ?? per), currency),
+      unit: unit ?? per,
     };
   }).filter(rate => rate.price > 0);
 }

@@ -1,5 +1,5 @@
 import { partition, sortBy } from 'es-toolkit/array';
-import type { PrintedLine } from '../print/page';
+import type { PrintedLine } from '../../print/page';
 import {
   driftFrom,
   flatten,
@@ -37,15 +37,18 @@ function lineUp(cells: readonly Cell[]): Cell[][] {
   return rows;
 }
 
+export const textOf = (cells: readonly PrintedLine[]): string =>
+  cells
+    .map(cell => cell.text)
+    .join('  ')
+    .slice(0, LONGEST_ROW);
+
 function rowOf(unsorted: readonly Cell[]): Row {
   const cells = sortBy(unsorted, ['x']);
   const telling = cells.filter(({ text }) => text.length > 3);
   return {
     cells,
-    text: cells
-      .map(cell => cell.text)
-      .join('  ')
-      .slice(0, LONGEST_ROW),
+    text: textOf(cells),
     confidence: Math.min(1, ...telling.map(cell => cell.confidence)),
   };
 }

@@ -1,5 +1,5 @@
-import { LATIN, THAI } from '../print/text';
-import { PIECE, THAI_PACK, THAI_PIECE, UNIT } from '../print/units';
+import { LATIN, THAI } from '../../print/text';
+import { PIECE, THAI_PACK, THAI_PIECE, UNIT } from '../../print/units';
 
 /**
  * The source of a pattern for what a till counts or weighs in. It leaves out

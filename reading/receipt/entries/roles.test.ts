@@ -41,7 +41,13 @@ const LABELS = {
   discount: ['MFR COUPON', 'DISCOUMT', 'VOID', 'ส่วนลดท้ายบิล', 'สวนลต'],
   saving: ['You saved', 'ACORN SAVINGS'],
   note: ['Total Savings', 'Regular Price', 'Points earned', 'คะแนนสะสม'],
-  field: ['Cashier Ann', 'Table', 'เลขที่ใบเสร็จ'],
+  field: [
+    'Cashier Ann',
+    'Table',
+    'TAX INVOICE',
+    'ใบกำกับภาษีอย่างย่อ',
+    'เลขที่ใบเสร็จ',
+  ],
   department: ['PRODUCE', 'Frozen'],
   goods: [
     'TOTAL CARE FLOSS',

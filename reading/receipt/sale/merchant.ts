@@ -1,13 +1,13 @@
 import { maxBy } from 'es-toolkit/array';
-import { clamp, medianBy } from 'es-toolkit/math';
-import { LIMITS } from '../../constants/limits';
-import { searchWords, tidyName } from '../../domain/names';
-import type { PrintedLine } from '../print/page';
-import { gapDown } from '../print/rects';
-import { isClear } from './cells';
-import { isName } from './labels';
-import { roleOf } from './roles';
-import type { Row } from './rows';
+import { clamp, medianBy, sumBy } from 'es-toolkit/math';
+import { LIMITS } from '../../../constants/limits';
+import { searchWords, tidyName } from '../../../domain/names';
+import type { PrintedLine } from '../../print/page';
+import { gapDown } from '../../print/rects';
+import { isName } from '../entries/labels';
+import { roleOf, skeletonOf } from '../entries/roles';
+import { isClear } from '../rows/cells';
+import type { Row } from '../rows/rows';
 
 interface Candidate {
   name: string;
@@ -69,6 +69,7 @@ const wordsOf = (row: Row): string =>
 
 const couldBeShop = (name: string): boolean =>
   isName(name) &&
+  skeletonOf(name).length > 2 &&
   (['goods', 'discount'].includes(roleOf(name)) || COMPANY.test(name)) &&
   !ADDRESS.test(name) &&
   !CHATTER.test(name);
@@ -80,6 +81,10 @@ function headings(header: readonly Row[], usual: Lettering): Candidate[] {
   return rows.map((row, at) => {
     const cell = mainCell(row);
     const size = cell.height / usual.height;
+    const rowsBefore = sumBy(
+      rows.slice(0, at),
+      above => mainCell(above).confidence ** 2,
+    );
     const next = rows.at(at + 1);
     const logoGoesOn =
       next &&
@@ -90,7 +95,8 @@ function headings(header: readonly Row[], usual: Lettering): Candidate[] {
     return {
       name: nameIn((logoGoesOn ? [row, next] : [row]).map(wordsOf).join(' ')),
       row,
-      prominence: clamp(size, 1, 2) * cell.confidence ** 2 - Math.sqrt(at) / 2,
+      prominence:
+        clamp(size, 1, 2) * cell.confidence ** 2 - Math.log1p(rowsBefore) * 0.6,
     };
   });
 }

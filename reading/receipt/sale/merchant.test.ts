@@ -1,6 +1,6 @@
-import { levelPage } from '../print/page';
+import { levelPage } from '../../print/page';
+import { findRows } from '../rows/rows';
 import { findMerchant } from './merchant';
-import { findRows } from './rows';
 
 /** A row that starts with `# ` is in large print. The header ends at `---`. */
 function merchantOf(texts: string[]) {
