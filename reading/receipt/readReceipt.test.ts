@@ -61,10 +61,11 @@ test('what is not there is null and marked', () => {
 test.each([
   ['TWINE  $4.00', [], 'USD', true],
   ['TWINE  $4.00', ['CAD'], 'CAD', false],
+  ['SERI SDN BHD 104477-K\nTWINE  4.00\nTOTAL  4.00', [], null, true],
   ['TWINE  RM4.00', [], 'MYR', false],
   ['เชือก  40.00 บาท', [], 'THB', false],
   ['เชือก  40.00', ['THB'], null, true],
-])('%s, for a shopper with %j, is in %s', (text, currencies, code, marked) => {
+])('%j, for a shopper with %j, is in %s', (text, currencies, code, marked) => {
   const { currency, check } = read(text, { currencies });
   expect([currency, check.includes('currency')]).toEqual([code, marked]);
 });
@@ -97,13 +98,15 @@ test.each([-0.6, 0.6])(
   },
 );
 
-test('print along the margin and specks are passed over', () => {
+test('print along the margin, specks and scribbles are passed over', () => {
   const margin = { x: -90, y: 100, width: 160, height: 14, angle: Math.PI / 2 };
+  const scribble = { x: 320, y: 2 * ROW_PITCH, width: 60, height: 20 };
   const speck = { x: 100, y: 2 * ROW_PITCH + 8, width: 5, height: 5 };
   const lines = [
     ...print(RECEIPT),
     { text: 'Save 5.00 today', box: margin },
     { text: 'abc', box: speck },
+    { text: 'mm77w', box: scribble, confidence: 0.3 },
   ];
   expect(itemsIn(lines)).toEqual(ITEMS);
 });

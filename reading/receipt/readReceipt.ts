@@ -2,11 +2,11 @@ import { takeWhile } from 'es-toolkit/array';
 import { amountText } from '../../domain/money';
 import type { ReadingContext, ReceiptGuess } from '../../types/guesses';
 import type { TextLine } from '../../types/recognition';
-import { findCurrency } from '../print/currency';
 import { levelPage } from '../print/page';
 import { readBill } from './bill/bill';
 import { itemsOf } from './items/items';
 import { findRows } from './rows/rows';
+import { findReceiptCurrency } from './sale/currency';
 import { findDate } from './sale/date';
 import { findMerchant } from './sale/merchant';
 
@@ -23,10 +23,7 @@ export function readReceipt(
 ): ReceiptGuess {
   const page = levelPage(lines.slice(0, MOST_LINES));
   const rows = findRows(page.lines);
-  const currency = findCurrency(
-    page.lines.map(line => line.text),
-    context.currencies,
-  );
+  const currency = findReceiptCurrency(rows, context.currencies);
   const code = currency?.code ?? null;
 
   const bill = readBill(rows, code);

@@ -25,6 +25,7 @@ export interface Bill {
 
 const WITH_DECIMALS: Notation = ({ pointed }) => pointed;
 const WITH_MARK: Notation = ({ pointed, mark }) => pointed || mark !== null;
+/** Any page has bare numbers: only a total shows them to be amounts. */
 const BARE: Notation = ({ figure }) => !/^0\d|\d{6}/.test(figure);
 
 /** Which discounts the printed amounts do not yet reflect, likeliest first. */

@@ -29,6 +29,8 @@ const [UP, DOWN] = [-1, 1] as const;
 type Direction = typeof UP | typeof DOWN;
 /** How many rows from its amount an item's name or rate may stand. */
 const REACH = 3;
+/** `Served by: Ann` names no product. */
+const CAPTION = /\S{3} ?:/;
 
 const hasName = ({ role, label }: Entry): boolean =>
   role !== 'filler' && isName(label);
@@ -37,7 +39,7 @@ const isNameAlone = (entry: Entry): boolean =>
   isAboutGoods(entry) &&
   hasName(entry) &&
   entry.amount === null &&
-  !/\S{3} ?:/.test(entry.text);
+  !CAPTION.test(entry.text);
 
 const mayLieWithinItem = (entry: Entry): boolean =>
   entry.role === 'note' ||

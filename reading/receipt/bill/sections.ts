@@ -10,6 +10,7 @@ export interface Sections {
   footer: Entry[];
 }
 
+/** A row that passes for goods, but bears the sum of those above it. */
 interface Sum {
   entry: Entry;
   rowsAbove: number;
@@ -70,7 +71,6 @@ function cut(entries: readonly Entry[]): Sections {
   return { list: entries.slice(0, end), footer: entries.slice(end) };
 }
 
-/** The rows that pass for goods, but bear the sum of those above them. */
 function findSums(list: readonly Entry[]): Sum[] {
   let sum = 0;
   return list
@@ -113,20 +113,17 @@ export function waysToCut(entries: readonly Entry[]): Sections[] {
   const asLabelled = cut(entries);
   const { list, footer } = asLabelled;
   const sums = findSums(list);
-  const totals = sums.filter(sum => couldBeTotal(sum, footer));
+  const runningTotals = sums.map(sum => sum.entry);
+  const finalTotals = runningTotals.filter((_, at) =>
+    couldBeTotal(sums[at], footer),
+  );
   const listedAs = (role: Role) =>
     list.filter(entry => entry.role === role && amountOf(entry) > 0);
   return [
     asLabelled,
     // The label of the total, or of a running one, may be misread or foreign.
-    ...recast(
-      totals.slice(-1).map(sum => sum.entry),
-      'subtotal',
-    ),
-    ...recast(
-      sums.map(sum => sum.entry),
-      'note',
-    ),
+    ...recast(finalTotals.slice(-1), 'subtotal'),
+    ...recast(runningTotals, 'note'),
     // A product may be named in the till's words, as a `VISA GIFT CARD` is.
     ...recast(list.some(isPriced) ? footer.slice(0, 1) : [], 'goods'),
     ...MISTAKABLE.flatMap(role => recast(listedAs(role), 'goods')),

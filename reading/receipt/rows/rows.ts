@@ -1,9 +1,10 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { dropRightWhile, partition, sortBy } from 'es-toolkit/array';
 import type { PrintedLine } from '../../print/page';
 import {
   driftFrom,
   flatten,
   hasRoomFor,
+  isClear,
   isFigure,
   levelOf,
   type Cell,
@@ -44,7 +45,11 @@ export const textOf = (cells: readonly PrintedLine[]): string =>
     .slice(0, LONGEST_ROW);
 
 function rowOf(unsorted: readonly Cell[]): Row {
-  const cells = sortBy(unsorted, ['x']);
+  const sorted = sortBy(unsorted, ['x']);
+  // Beyond the amount, unclear print is a pen mark or the table's pattern.
+  const cells = sorted.some(isFigure)
+    ? dropRightWhile(sorted, cell => !isFigure(cell) && !isClear(cell))
+    : sorted;
   const telling = cells.filter(({ text }) => text.length > 3);
   return {
     cells,

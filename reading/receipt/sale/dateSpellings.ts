@@ -34,7 +34,7 @@ const STROKE = ' ?(?<stroke>[/.-]) ?';
 const SAME_STROKE = ' ?\\k<stroke> ?';
 const GAP = '[ ,/.-]{0,3}';
 /** No more digits may follow, except those of a time. */
-const END = '(?=-?\\d\\d:\\d\\d|(?![:/.-]?\\d))';
+const END = '(?=-?\\d\\d?:\\d\\d|(?![:/.-]?\\d))';
 
 const form = (source: string, unordered = false) => ({
   pattern: new RegExp(source + END, 'gi'),
