@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { layout } from '../styles/layoutStyles';
 import { useSurfaceStyles } from '../styles/surfaceStyles';
 import { GlyphButton } from './buttons/GlyphButton';
 import { Glyph, type GlyphName } from './Glyph';
+import { Heading } from './Heading';
 import { Words } from './Words';
 
 interface Props extends PropsWithChildren {
@@ -39,14 +39,7 @@ export function PageHeader({
           />
         )}
         <Glyph name={icon} size={isRoot ? 24 : 20} />
-        <Words
-          role="heading"
-          kind={isRoot ? 'title' : 'heading'}
-          colour="primary"
-          style={layout.fill}
-        >
-          {title}
-        </Words>
+        <Heading kind={isRoot ? 'title' : 'heading'}>{title}</Heading>
         <View style={styles.endActions}>{children}</View>
       </View>
       <Words kind="small" colour="quiet" style={styles.subtitle}>

@@ -1,7 +1,7 @@
 import { data } from 'currency-codes';
 import type { CurrencyCode } from '../types/records';
 
-export interface Currency {
+interface Currency {
   code: CurrencyCode;
   name: string;
   countries: readonly string[];

@@ -24,10 +24,8 @@ export const nameKey = (name: string): string =>
 
 /** A name's words without case, accents, Thai tone marks or punctuation. */
 export function searchWords(name: string): string[] {
-  const key = nameKey(name);
-  const bare = /[À-ỿ]/.test(key.replace(/[ก-๛]+/g, '')) ? deburr(key) : key;
   return (
-    plainDigits(bare)
+    plainDigits(deburr(nameKey(name)))
       .replace(/['\u0e47-\u0e4c]/g, '')
       .match(/[^\s!-/:-@[-`{-~]+/g) ?? []
   );

@@ -11,7 +11,7 @@ export type NumberProblem =
   | 'tooLarge';
 
 /** What the three digits after a lone separator are, as in `1,500`. */
-export type ThreeDigits = 'thousands' | 'decimals';
+type ThreeDigits = 'thousands' | 'decimals';
 
 const OTHER_DIGITS = /[๐-๙０-９٠-٩۰-۹]/g;
 const WHOLE_ENDING = /[.,:] ?[-–—]{1,2}$/;

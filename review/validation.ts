@@ -38,7 +38,7 @@ export interface ConfirmedEntry {
   note: string | null;
 }
 
-export interface Calendar {
+interface Calendar {
   today: Day;
   /** The day of the price being edited, which travel can put in the future. */
   savedOn?: Day;

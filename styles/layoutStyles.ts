@@ -4,6 +4,7 @@ import { PAGE_PADDING } from '../constants/layout';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  stretch: { flexGrow: 1, flexShrink: 1 },
   gutter: { paddingHorizontal: PAGE_PADDING },
   content: { paddingHorizontal: PAGE_PADDING, paddingBottom: 16, gap: 14 },
   stack: { gap: 8 },

@@ -11,7 +11,6 @@ import { PickerBox } from './PickerBox';
 
 const OPTIONS = CURRENCIES.map(({ code, name, countries }) => ({
   id: code,
-  title: code,
   detail: name,
   name: [code, name, ...countries].join(' '),
 }));
@@ -59,7 +58,7 @@ function CurrencySheet({
           ...search(usedFirst, query),
         ])
       }
-      describe={({ title, detail }) => ({ title, detail })}
+      describe={({ id, detail }) => ({ title: id, detail })}
       onChoose={({ id }) => {
         onChange(id);
         onClose();

@@ -7,6 +7,7 @@ import { layout } from '../../styles/layoutStyles';
 import { useOverlayStyles } from '../../styles/overlayStyles';
 import { WideButton } from '../buttons/WideButton';
 import { Callout } from '../Callout';
+import { Heading } from '../Heading';
 import { Words } from '../Words';
 
 interface Props extends PropsWithChildren {
@@ -52,9 +53,7 @@ export function Question({
         style={styles.dialogScroll}
         contentContainerStyle={styles.dialogContent}
       >
-        <Words role="heading" kind="heading" colour="primary">
-          {title}
-        </Words>
+        <Heading>{title}</Heading>
         {body !== undefined && <Words>{body}</Words>}
         {children}
         {failed && (

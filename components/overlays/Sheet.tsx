@@ -14,7 +14,7 @@ import { TIMING } from '../../constants/timing';
 import { layout } from '../../styles/layoutStyles';
 import { useOverlayStyles } from '../../styles/overlayStyles';
 import { GlyphButton } from '../buttons/GlyphButton';
-import { Words } from '../Words';
+import { Heading } from '../Heading';
 
 const RISE = 160;
 
@@ -64,14 +64,7 @@ export function Sheet({
         ]}
       >
         <View style={styles.sheetHeader}>
-          <Words
-            role="heading"
-            kind="heading"
-            colour="primary"
-            style={layout.fill}
-          >
-            {title}
-          </Words>
+          <Heading>{title}</Heading>
           <GlyphButton
             icon="close"
             label={t('common.close')}

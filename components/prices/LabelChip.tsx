@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Label } from '../../domain/verdict';
 import { Pill } from '../Pill';
+import { showLabel } from './wording';
 
 const ICONS = {
   great: 'star',
@@ -15,7 +16,7 @@ export function LabelChip({ label }: { label: Label | null }): ReactElement {
   const { t } = useTranslation();
   return (
     <Pill tone={label ?? 'field'} icon={ICONS[label ?? 'none']}>
-      {t(`prices.label.${label ?? 'none'}`)}
+      {showLabel(t, label)}
     </Pill>
   );
 }

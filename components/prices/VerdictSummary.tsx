@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,12 @@ import { layout } from '../../styles/layoutStyles';
 import { Words } from '../Words';
 import { Figure } from './Figure';
 import { LabelChip } from './LabelChip';
-import { explain, showUnitPrice, type MerchantNames } from './wording';
+import {
+  explain,
+  showLabel,
+  showUnitPrice,
+  type MerchantNames,
+} from './wording';
 
 interface Props extends PropsWithChildren {
   verdict: Verdict;
@@ -28,9 +34,8 @@ export function VerdictSummary({
   const { t } = useTranslation();
   const unitPrice = showUnitPrice(t, verdict.price);
   const reason = preface + explain(t, verdict, merchants);
-  useAnnouncement(
-    `${unitPrice}. ${t(`prices.label.${verdict.label ?? 'none'}`)}. ${reason}`,
-  );
+  const spoken = `${unitPrice}. ${showLabel(t, verdict.label)}. ${reason}`;
+  useAnnouncement(useIsFocused() ? spoken : null);
   return (
     <>
       <View style={layout.spread}>

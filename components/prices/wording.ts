@@ -11,7 +11,7 @@ import {
   type Offer,
   type UnitPrice,
 } from '../../domain/unitPrice';
-import type { Verdict } from '../../domain/verdict';
+import type { Label, Verdict } from '../../domain/verdict';
 import type {
   CurrencyCode,
   Id,
@@ -23,6 +23,9 @@ import type {
 export interface MerchantNames {
   get(id: Id | null): { name: string } | undefined;
 }
+
+export const showLabel = (t: TFunction, label: Label | null): string =>
+  t(`prices.label.${label ?? 'none'}`);
 
 /** `฿89.00/l` */
 export const showUnitPrice = (t: TFunction, price: UnitPrice): string =>

@@ -25,7 +25,7 @@ const MERCHANTS = 60;
 const FIRST_MOMENT = Date.UTC(2016, 0, 1);
 const TEN_YEARS = 3652 * 24 * 60 * 60 * 1000;
 
-export interface LargeHistory {
+interface LargeHistory {
   products: Product[];
   merchants: Merchant[];
   observations: Observation[];

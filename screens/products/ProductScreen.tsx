@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segments } from '../../components/forms/Segments';
+import { Heading } from '../../components/Heading';
 import { Message } from '../../components/Message';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
@@ -65,9 +66,7 @@ function ProductDetail({ product }: { product: ProductHistory }) {
           )}
           <FiguresCard group={group} product={product} />
           <View style={[layout.spread, styles.historyHeading]}>
-            <Words role="heading" kind="heading" colour="primary">
-              {t('products.detail.history')}
-            </Words>
+            <Heading>{t('products.detail.history')}</Heading>
             <Words kind="small" colour="quiet" style={layout.shrink}>
               {t('products.detail.historyHint')}
             </Words>

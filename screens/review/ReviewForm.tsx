@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { currentDay } from '../../domain/days';
@@ -19,6 +19,7 @@ import { LeaveGuard } from './LeaveGuard';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewHeader } from './ReviewHeader';
 import { useDraftForm } from './useDraftForm';
+import { useRowInSight } from './useRowInSight';
 
 /** The form's rows from the top, and the fields that each can find fault with. */
 const ROWS = [
@@ -41,16 +42,18 @@ export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
     confirm(draft, { today: currentDay(), savedOn: run.editing?.observedOn }),
   );
   const { subscribe, setFocus } = form;
-  const scroller = useRef<ScrollView>(null);
-  const rows = useRef<(View | null)[]>([]);
+  const { scroller, row, reveal } = useRowInSight();
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => capture.remember({ ...values }),
+        callback({ values }) {
+          capture.remember({ ...values });
+          reveal();
+        },
       }),
-    [subscribe, capture],
+    [subscribe, capture, reveal],
   );
 
   // After a scan the keyboard stays down, so that the whole reading shows.
@@ -62,29 +65,20 @@ export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
 
   // Focus alone does not scroll to a picker, nor to a field that already has it.
   function revealFirstProblem(errors: FieldErrors<Draft>) {
-    const row = ROWS.findIndex(({ fields }) =>
-      fields.some(name => name in errors),
-    );
-    rows.current[row]?.measure((_, y) => scroller.current?.scrollTo({ y }));
+    reveal(ROWS.findIndex(({ fields }) => fields.some(name => name in errors)));
   }
 
   return (
     <FormProvider {...form}>
       <ScrollView
-        ref={scroller}
+        {...scroller}
         keyboardShouldPersistTaps="handled"
         style={layout.fill}
         contentContainerStyle={styles.form}
       >
         <ReviewHeader run={run} />
         {ROWS.map(({ Row }, index) => (
-          <View
-            key={index}
-            style={styles.formRow}
-            ref={view => {
-              rows.current[index] = view;
-            }}
-          >
+          <View key={index} style={styles.formRow} {...row(index)}>
             <Row />
           </View>
         ))}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dismissNotice, notify } from '../../components/overlays/Toasts';
 import { Page } from '../../components/Page';
+import { showLabel } from '../../components/prices/wording';
 import { judgeSaved } from '../../domain/verdict';
 import { useStack } from '../../hooks/useStack';
 import type { ReviewRun } from '../../store/capture/state';
@@ -30,7 +31,7 @@ export function ReviewScreen(): ReactElement {
         const { label } = judgeSaved(edited.price, edited.product.observations);
         notify({
           text: t('review.saved.edited', {
-            label: t(`prices.label.${label ?? 'none'}`),
+            label: showLabel(t, label),
           }),
         });
       } else if (!editing && source === 'receipt') {

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Glyph, type GlyphName } from '../../components/Glyph';
+import { Heading } from '../../components/Heading';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { Words } from '../../components/Words';
@@ -58,14 +59,7 @@ function Topic({
     <View style={useSurfaceStyles().card}>
       <View style={layout.row}>
         <Glyph name={icon} size={20} />
-        <Words
-          role="heading"
-          kind="heading"
-          colour="primary"
-          style={layout.fill}
-        >
-          {title}
-        </Words>
+        <Heading>{title}</Heading>
       </View>
       {children}
     </View>

@@ -14,7 +14,7 @@ import type { Change } from '../../types/storage';
 import type { Ledger } from './ledger';
 
 /** The parts of an observation that the form does not decide. */
-export type Origin = Pick<Observation, 'id' | 'source' | 'sourceImageUri'> &
+type Origin = Pick<Observation, 'id' | 'source' | 'sourceImageUri'> &
   Partial<Pick<Observation, 'createdAt'>>;
 
 // Ids are not secrets, and Hermes has no secure random source.

@@ -41,7 +41,7 @@ export function createMirror(
   const firstSettings: Settings = {
     defaultCurrency: currency,
     lastCurrency: currency,
-    displayUnits: regionCurrencies[0] === 'USD' ? 'imperial' : 'metric',
+    displayUnits: 'metric',
   };
   const priceWithId = (id: Id) => priceStore.get('observations', id);
   const store = createStore<HistoryState>(() => ({

@@ -77,6 +77,19 @@ test.each([
   },
 );
 
+test('the Note field stays in sight when the keyboard comes up under it', async () => {
+  const shopper = await openApp({ viewport: SMALL });
+  await shopper.tap('Add price', 'Enter manually');
+  await shopper.field('Note').click();
+  await shopper.page.setViewportSize(KEYBOARD_UP);
+  await shopper.page.waitForFunction(`(() => {
+    const { x, bottom } = document.activeElement.getBoundingClientRect();
+    return document.elementFromPoint(x + 20, bottom - 4) === document.activeElement;
+  })()`);
+  await expectInSight(shopper.field('Note'), KEYBOARD_UP);
+  await expectInSight(shopper.button('Save'), KEYBOARD_UP);
+});
+
 test.each([
   ['an 80-character', 'W'.repeat(80)],
   [
