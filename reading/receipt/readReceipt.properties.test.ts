@@ -38,6 +38,8 @@ const LAYOUTS: ((bought: Bought) => string)[] = [
     `${row(`440011 ${name}`, count * price)}\n  ${count} x ${money(price)}`,
   ({ name, count, price }) =>
     `${count} @ ${money(price)}\n${row(name, count * price)}`,
+  ({ name, count, price }) =>
+    `${name}\n${row(`${count}.00   ${money(price)}   0.00`, count * price)}`,
 ];
 
 const totalOf = (goods: Bought[]) => sumBy(goods, one => one.count * one.price);
@@ -73,11 +75,12 @@ test('a receipt reads back exactly, however it is laid out, cut and turned', () 
         fc.constantFrom(0, 90, -90, 180),
         fc.integer({ min: -180, max: 180 }),
       ),
-      (goods, layout, cut, degrees) => {
-        const lines = turn(
-          print(receiptFor(goods, layout), cut),
-          (degrees * Math.PI) / 180,
+      fc.integer({ min: 14, max: 32 }),
+      (goods, layout, cut, degrees, height) => {
+        const level = print(receiptFor(goods, layout), cut).map(
+          ({ text, box }) => ({ text, box: { ...box, height } }),
         );
+        const lines = turn(level, (degrees * Math.PI) / 180);
         expect(readReceipt(lines.reverse(), SHOPPER)).toMatchObject({
           merchant: 'Corner Mart',
           date: '2026-03-21',

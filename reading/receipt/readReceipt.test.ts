@@ -98,6 +98,24 @@ test.each([-0.6, 0.6])(
   },
 );
 
+test('rows of nothing but figures stay apart in tight print', () => {
+  const text = `PLUMS
+0.50 lb   @ 3.00/lb   1.50
+FIGS
+0.25 lb   @ 8.00/lb   2.00
+SEEDS                 2.50
+Thank you`;
+  const tight = print(text).map(line => ({
+    ...line,
+    box: { ...line.box, height: 1.2 * ROW_PITCH },
+  }));
+  expect(itemsIn(tight)).toEqual([
+    'PLUMS [0.5 lb] 1.50',
+    'FIGS [0.25 lb] 2.00',
+    'SEEDS 2.50',
+  ]);
+});
+
 test('print along the margin, specks and scribbles are passed over', () => {
   const margin = { x: -90, y: 100, width: 160, height: 14, angle: Math.PI / 2 };
   const scribble = { x: 320, y: 2 * ROW_PITCH, width: 60, height: 20 };

@@ -158,12 +158,12 @@ testReceipts([
     null,
   ],
   [
-    'a lost name',
+    'a lost name, past which the amounts may have slipped',
     `
     TWINE                             4.00
                                       2.50
     TOTAL                             6.50`,
-    ['TWINE 4.00', '2.50 check name'],
+    ['TWINE 4.00 check amount', '2.50 check amount name'],
     '6.50',
   ],
   [
@@ -230,6 +230,15 @@ testReceipts([
     SEEDS                             2.50
     TOTAL                                5`,
     ['TWINE 4.00', 'SEEDS 2.50'],
+    null,
+  ],
+  [
+    'a payment that differs, where the total was not read',
+    `
+    TWINE                             4.80
+    SEEDS                             2.50
+    VISA ************4417             6.50`,
+    ['TWINE 4.80 check amount', 'SEEDS 2.50 check amount'],
     null,
   ],
 ]);

@@ -10,9 +10,7 @@ import { findPurchases, isWorkedOut, type Purchase } from './purchases';
 import { isTotal, waysToCut, type Sections } from './sections';
 
 /** One way to understand a receipt's sums. Amounts are in minor units. */
-export interface Bill {
-  /** The rows above the total. */
-  list: Entry[];
+export interface Bill extends Sections {
   purchases: Purchase[];
   /** Those that come off the printed amounts. */
   discounts: Discount[];
@@ -71,6 +69,7 @@ function billsFor(
       const unsettled = left.filter(({ entry }) => entry.role !== 'saving');
       return {
         list,
+        footer,
         purchases,
         discounts,
         unsettled,

@@ -8,7 +8,7 @@ import type { Bill } from '../bill/bill';
 import { isWorkedOut, rowsOf, type Purchase } from '../bill/purchases';
 import type { Entry } from '../entries/entries';
 import { isName, labelIn } from '../entries/labels';
-import { isClear } from '../rows/cells';
+import { isClear, isFigure } from '../rows/cells';
 import { textOf } from '../rows/rows';
 
 /** A purchase's likeliest amount before discounts, and whether to check it. */
@@ -88,17 +88,29 @@ function mend(bill: Bill, wholeGap: number): Audited[] {
     }));
 }
 
-/** Checks each amount against the total, or failing that against the print. */
+/** With no total, a payment of their sum vouches for the amounts, or clear print. */
+function isSoundWithoutTotal({ purchases, footer }: Bill): boolean {
+  const sum = sumBy(purchases, ({ amount }) => amount);
+  return footer.length > 0
+    ? footer.some(({ amount }) => amount === sum)
+    : purchases.every(({ priced }) => isClear(priced));
+}
+
+/** Checks each amount against the rest of the receipt. */
 export function audit(bill: Bill): Audited[] {
   const { purchases, gap } = bill;
-  if (gap) {
-    return mend(bill, gap);
-  }
-  const doubtful =
-    gap === null && !purchases.every(({ priced }) => isClear(priced));
-  return purchases.map(purchase => ({
-    purchase,
-    amount: purchase.amount,
-    doubtful,
-  }));
+  // An amount without words may mean that the column slipped against the names.
+  const mayHaveSlipped = purchases.some(
+    ({ named }) => isFigure(named) && !isName(named.label),
+  );
+  const isUnsound =
+    mayHaveSlipped || (gap === null && !isSoundWithoutTotal(bill));
+  const audited = gap
+    ? mend(bill, gap)
+    : purchases.map(purchase => ({
+        purchase,
+        amount: purchase.amount,
+        doubtful: false,
+      }));
+  return isUnsound ? audited.map(one => ({ ...one, doubtful: true })) : audited;
 }

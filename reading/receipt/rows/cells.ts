@@ -68,3 +68,7 @@ export const hasRoomFor = (row: readonly Cell[], cell: Cell): boolean =>
   row.every(
     other => gapAcross(other, cell) > -Math.min(other.width, cell.width) / 2,
   );
+
+/** Whether a cell fits into a row, within half a line of its level. */
+export const isBeside = (row: readonly Cell[], cell: Cell): boolean =>
+  Math.abs(driftFrom(row, cell)) < 0.5 && hasRoomFor(row, cell);

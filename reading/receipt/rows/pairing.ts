@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit/array';
 import { gapAcross } from '../../print/rects';
-import { driftFrom, hasRoomFor, levelOf, type Cell } from './cells';
+import { driftFrom, hasRoomFor, isBeside, levelOf, type Cell } from './cells';
 
 /** A figure and the row that it ends, if any. */
 export interface Pair {
@@ -18,7 +18,7 @@ interface Path {
 
 const START: Path = { cost: 0 };
 /** Paper bends slowly, so a change of drift costs more than drift itself. */
-const COST = { drift: 0.2, changeOfDrift: 4, standingAlone: 1 };
+const COST = { drift: 0.4, changeOfDrift: 4, standingAlone: 1 };
 /** How many rows above and below a figure could be its own. */
 const REACH = 2;
 const MOST_DRIFT = 1;
@@ -31,8 +31,10 @@ function extend(before: Path, { figure, row }: Pair): Path {
   const isTaken =
     last && last.row === row && !hasRoomFor([last.figure], figure);
   if (!row || isTaken) {
+    // A row of nothing but figures pays once.
+    const hasCompany = last && !last.row && isBeside([last.figure], figure);
     return {
-      cost: cost + COST.standingAlone,
+      cost: hasCompany ? cost : cost + COST.standingAlone,
       last: { figure, before },
       anchor,
     };
@@ -43,7 +45,7 @@ function extend(before: Path, { figure, row }: Pair): Path {
       Math.max(1, linesBetween(anchor.figure, figure))
     : 0;
   return {
-    cost: cost + COST.drift * drift ** 2 + COST.changeOfDrift * change,
+    cost: cost + COST.drift * drift ** 4 + COST.changeOfDrift * change,
     last: { figure, row, before },
     anchor: { figure, drift },
   };

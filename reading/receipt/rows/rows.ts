@@ -1,9 +1,10 @@
 import { dropRightWhile, partition, sortBy } from 'es-toolkit/array';
 import type { PrintedLine } from '../../print/page';
+import { centreX, enclose, rightOf } from '../../print/rects';
 import {
-  driftFrom,
   flatten,
   hasRoomFor,
+  isBeside,
   isClear,
   isFigure,
   levelOf,
@@ -24,12 +25,11 @@ export interface Row {
 /** It bounds every pattern's work on a row. */
 const LONGEST_ROW = 200;
 
-/** Puts cells that are within half a line of each other side by side. */
 function lineUp(cells: readonly Cell[]): Cell[][] {
   const rows: Cell[][] = [];
   for (const cell of cells) {
     const row = rows.at(-1);
-    if (row && driftFrom(row, cell) < 0.5 && hasRoomFor(row, cell)) {
+    if (row && isBeside(row, cell)) {
       row.push(cell);
     } else {
       rows.push([cell]);
@@ -60,7 +60,11 @@ function rowOf(unsorted: readonly Cell[]): Row {
 
 /** Gathers a page's lines into rows, from top to bottom. */
 export function findRows(lines: readonly PrintedLine[]): Row[] {
-  const [figures, words] = partition(flatten(lines), isFigure);
+  const middle = centreX(enclose(lines));
+  const [figures, words] = partition(
+    flatten(lines),
+    cell => isFigure(cell) && rightOf(cell) > middle,
+  );
   const rows = lineUp(words);
   const alone: Cell[] = [];
   for (const { figure, row } of pairUp(figures, rows)) {

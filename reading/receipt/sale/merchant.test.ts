@@ -32,6 +32,7 @@ test.each([
   [['paid by lim', 'KEDAI SERI SDN BHD (104477-K)'], 'KEDAI SERI SDN BHD'],
   [['24 Seven Mart', '18 High Street'], '24 Seven Mart'],
   [['ใบเสร็จรับเงิน', 'ร้านป้าน้อย'], 'ร้านป้าน้อย'],
+  [['ร้านปากซอย'], 'ร้านปากซอย'],
   [['ถูกใจมาร์ท สาขาบางนา'], 'ถูกใจมาร์ท'],
   [['สาขา Quick Stop บางนา'], 'Quick Stop'],
 ])('the header %j names %s', (header, name) => {

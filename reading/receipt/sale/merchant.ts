@@ -67,12 +67,14 @@ const wordsOf = (row: Row): string =>
     .map(cell => cell.text)
     .join(' ');
 
+const isSomethingElse = (name: string): boolean =>
+  !['goods', 'discount'].includes(roleOf(name)) || ADDRESS.test(name);
+
 const couldBeShop = (name: string): boolean =>
   isName(name) &&
   skeletonOf(name).length > 2 &&
-  (['goods', 'discount'].includes(roleOf(name)) || COMPANY.test(name)) &&
-  !ADDRESS.test(name) &&
-  !CHATTER.test(name);
+  !CHATTER.test(name) &&
+  (COMPANY.test(name) || !isSomethingElse(name));
 
 function headings(header: readonly Row[], usual: Lettering): Candidate[] {
   const rows = header
