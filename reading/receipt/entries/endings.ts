@@ -6,7 +6,7 @@ import { UNIT } from '../../print/units';
 export type Notation = (number: PrintedAmount) => boolean;
 
 /** The amount that ends a row. It may be zero or negative. */
-export interface Ending {
+interface Ending {
   minor: number;
   start: number;
 }

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit/array';
 import { decimalsOf } from '../../../domain/currencies';
 import { readNumber } from '../../../domain/numbers';
 import type { CurrencyCode } from '../../../types/records';
@@ -17,23 +18,26 @@ export interface Rate extends Span {
 }
 
 const EACH = `(?:each|ea|units?)(?![${LATIN}])\\.?`;
-const COUNT = `(?<![${LATIN}\\d.,])(?<count>\\d{0,3}[.,] ?\\d{1,3}|\\d{1,4})`;
-const COUNTED = `${COUNT} *(?:(?<unit>${SOLD_BY})\\.? *)?(?:net *)?`;
+const COUNT = `(?<![${LATIN}\\d.,])(\\d{0,3}[.,] ?\\d{1,3}|\\d{1,4})`;
+const COUNTED = `${COUNT} *(?:(${SOLD_BY})\\.? *)?(?:net *)?`;
 const TIMES = '(?:[@x×*à]|at) *(?:@ *)?';
 /** The start of `2/5.00`, `2 for 5.00` or `1 lb /0.58`. */
-const DEAL = `(?:(?<deal>[1-9]\\d?) *(?:${UNIT} *)?(?:/|for) *)?`;
-const FIGURE = '(?<![\\d.,])(?<price>(?:\\d{1,3},)?\\d{0,6}[.,] ?\\d{2,4})';
+const DEAL = `(?:([1-9]\\d?) *(?:${UNIT} *)?(?:/|for) *)?`;
+const FIGURE = '(?<![\\d.,])((?:\\d{1,3},)?\\d{0,6}[.,] ?\\d{2,4})';
 const PRICE = `(?:${MARK} *)?${FIGURE}(?![\\d%]|${UNIT})(?: ?${MARK}(?! ?\\d))?`;
-const PER = ` *(?:(?:/|per) *(?<lot>100 ?)?(?<per>${UNIT})|(?:/ *)?${EACH})`;
+const PER = ` *(?:(?:/|per) *(100 ?)?(${UNIT})|(?:/ *)?${EACH})`;
 
-/** The ways to print a rate, the most telling first. */
-const FORMS = [
-  `(?:qty:? *|@ *)?${COUNTED}${TIMES}${DEAL}${PRICE}(?:${PER})?`,
-  `${COUNT} *(?<unit>${SOLD_BY}) +(?:\\S +)?${PRICE}${PER}`,
-  `${PRICE} *[x×*] *(?<count>\\d{1,3})(?![\\d.,]| *$)`,
-  `[@à] *${DEAL}${PRICE}(?:${PER})?`,
-  `${PRICE}${PER}`,
-].map(source => new RegExp(source, 'i'));
+/** The ways to print a rate, by their captures, the most telling first. */
+const FORMS = Object.entries({
+  'count unit deal price lot per': `(?:qty:? *|@ *)?${COUNTED}${TIMES}${DEAL}${PRICE}(?:${PER})?`,
+  'count unit price lot per': `${COUNT} *(${SOLD_BY}) +(?:\\S +)?${PRICE}${PER}`,
+  'price count': `${PRICE} *[x×*] *(\\d{1,3})(?![\\d.,]| *$)`,
+  'deal price lot per': `[@à] *${DEAL}${PRICE}(?:${PER})?`,
+  'price lot per': `${PRICE}${PER}`,
+}).map(([parts, source]) => ({
+  parts: parts.split(' '),
+  pattern: new RegExp(source, 'i'),
+}));
 
 /** A printed count or unit price. Zero when it is no number. */
 export function valueOf(figure: string): number {
@@ -54,12 +58,19 @@ const endsInAmount = (match: RegExpExecArray): boolean =>
 
 /** The ways to read a rate that a sign or a word marks, likeliest first. */
 export function findRates(text: string, currency: CurrencyCode | null): Rate[] {
-  return FORMS.flatMap(form => {
-    const match = form.exec(text);
-    if (!match?.groups || endsInAmount(match)) {
+  return FORMS.flatMap(({ parts, pattern }) => {
+    const match = pattern.exec(text);
+    if (!match || endsInAmount(match)) {
       return [];
     }
-    const { count = '', price, deal, lot, unit, per } = match.groups;
+    const {
+      count = '',
+      price,
+      deal,
+      lot,
+      unit,
+      per,
+    } = zipObject(parts, match.slice(1));
     return {
       ...spanOf(match),
       price: inMinorUnits(valueOf(price), currency) / Number(deal ?? lot ?? 1),

@@ -12,7 +12,7 @@ import { isClear, isFigure } from '../rows/cells';
 import { textOf } from '../rows/rows';
 
 /** A purchase's likeliest amount before discounts, and whether to check it. */
-export interface Audited {
+interface Audited {
   purchase: Purchase;
   amount: number;
   doubtful: boolean;

@@ -3,7 +3,7 @@ import { gapAcross } from '../../print/rects';
 import { driftFrom, hasRoomFor, isBeside, levelOf, type Cell } from './cells';
 
 /** A figure and the row that it ends, if any. */
-export interface Pair {
+interface Pair {
   figure: Cell;
   row?: Cell[];
 }

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit/array';
 import { LATIN, matchInTurn } from '../../print/text';
 
 /** A date as printed. The year may be short, or Buddhist. */
@@ -25,40 +26,39 @@ const MONTHS = [
 ].map(names => names.replace('.', '\\.? ?'));
 const MONTH_NAMES = MONTHS.map(names => new RegExp(`^(?:${names})$`, 'i'));
 
-const DAY = '(?<day>[0-3]?\\d)(?:st|nd|rd|th)?';
-const MONTH = '(?<month>[0-3]?\\d)';
-const NAMED_MONTH = `(?<![${LATIN}])(?<month>${MONTHS.join('|')})`;
-const FULL_YEAR = '(?<year>2[05]\\d\\d)';
-const YEAR = "(?:[พค]\\.?ศ\\.? ?|')?(?<year>(?:2[05])?\\d\\d)";
-const STROKE = ' ?(?<stroke>[/.-]) ?';
-const SAME_STROKE = ' ?\\k<stroke> ?';
+const DAY = '([0-3]?\\d)(?:st|nd|rd|th)?';
+const MONTH = '([0-3]?\\d)';
+const NAMED_MONTH = `(?<![${LATIN}])(${MONTHS.join('|')})`;
+const FULL_YEAR = '(2[05]\\d\\d)';
+const YEAR = "(?:[พค]\\.?ศ\\.? ?|')?((?:2[05])?\\d\\d)";
+const STROKE = ' ?([/.-]) ?';
+const SAME_STROKE = ' ?\\2 ?';
 const GAP = '[ ,/.-]{0,3}';
 /** No more digits may follow, except those of a time. */
 const END = '(?=-?\\d\\d?:\\d\\d|(?![:/.-]?\\d))';
 
-const form = (source: string, unordered = false) => ({
+/** Each has the order of its captures. An earlier form takes its text first. */
+const FORMS = Object.entries({
+  'year stroke month day': `(?<!\\d)${FULL_YEAR}${STROKE}${MONTH}${SAME_STROKE}${DAY}`,
+  'year name day': `(?<!\\d)${FULL_YEAR}[/-]${NAMED_MONTH}[/-]${DAY}`,
+  'day stroke month year': `(?<!\\d[/.-]?)${DAY}${STROKE}${MONTH}${SAME_STROKE}${YEAR}`,
+  'day name year': `(?<!\\d:?)${DAY}${GAP}${NAMED_MONTH}${GAP}${YEAR}(?!,? 20\\d\\d\\b)`,
+  'name day year': `${NAMED_MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}`,
+}).map(([parts, source]) => ({
+  parts: parts.split(' '),
   pattern: new RegExp(source + END, 'gi'),
-  unordered,
-});
-
-/** An earlier form takes its text from the later ones. */
-const FORMS = [
-  form(`(?<!\\d)${FULL_YEAR}${STROKE}${MONTH}${SAME_STROKE}${DAY}`),
-  form(`(?<!\\d)${FULL_YEAR}[/-]${NAMED_MONTH}[/-]${DAY}`),
-  form(`(?<!\\d[/.-]?)${DAY}${STROKE}${MONTH}${SAME_STROKE}${YEAR}`, true),
-  form(`${NAMED_MONTH}${GAP}${DAY}${GAP}${FULL_YEAR}`),
-  form(`(?<!\\d:?)${DAY}${GAP}${NAMED_MONTH}${GAP}${YEAR}`),
-  form(`${NAMED_MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}`),
-];
-
-const monthNumber = (month: string): number =>
-  Number(month) || MONTH_NAMES.findIndex(names => names.test(month)) + 1;
+}));
 
 /** Everything in a row that is spelt like a date. */
 export const findDates = (text: string): PrintedDate[] =>
-  matchInTurn(text, FORMS).map(({ match: { groups = {} }, unordered }) => ({
-    day: Number(groups.day),
-    month: monthNumber(groups.month),
-    year: Number(groups.year),
-    unordered,
-  }));
+  matchInTurn(text, FORMS).map(({ match, parts }) => {
+    const { day, month, name, year } = zipObject(parts, match.slice(1));
+    return {
+      day: Number(day),
+      month: name
+        ? MONTH_NAMES.findIndex(names => names.test(name)) + 1
+        : Number(month),
+      year: Number(year),
+      unordered: !name && parts[0] === 'day',
+    };
+  });
