@@ -31,12 +31,7 @@ export function ChipRow({
       contentContainerStyle={styles.chips}
     >
       {chips.map(({ title, chosen, onPress }, place) => (
-        <Touchable
-          key={place}
-          accessibilityState={{ selected: chosen }}
-          style={styles.chipTarget}
-          onPress={onPress}
-        >
+        <Touchable key={place} style={styles.chipTarget} onPress={onPress}>
           <View style={[styles.chip, chosen && styles.chipChosen]}>
             <Words
               kind="label"

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { layout } from '../../styles/layoutStyles';
 import { Touchable } from '../buttons/Touchable';
 import { Glyph, type GlyphName } from '../Glyph';
@@ -31,7 +31,8 @@ export function PickerBox({
       <Touchable
         ref={ref}
         aria-label={frame.label}
-        accessibilityValue={{ text: shown }}
+        // Phones speak a button's value. ARIA allows it none.
+        accessibilityValue={Platform.select({ native: { text: shown } })}
         accessibilityHint={box.hint}
         style={[box.style, layout.row]}
         onPress={() => setOpen(true)}

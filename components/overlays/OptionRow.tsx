@@ -19,7 +19,7 @@ export function OptionRow({
   onPress,
 }: Props): ReactElement {
   return (
-    <ListRow accessibilityState={{ selected: chosen }} onPress={onPress}>
+    <ListRow onPress={onPress}>
       <View style={layout.row}>
         <Words kind="strong" style={layout.shrink}>
           {title}

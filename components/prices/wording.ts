@@ -101,9 +101,9 @@ export function explain(
 
   if (verdict.label === null) {
     return compact([
+      whyNotComparable(t, verdict),
       t('prices.reason.needed', { count: verdict.needed }),
       verdict.lastSeen && t('prices.reason.lastSeen', cite(verdict.lastSeen)),
-      whyNotComparable(t, verdict),
     ]).join(' ');
   }
 

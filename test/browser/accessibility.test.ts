@@ -10,7 +10,7 @@ async function seriousFaults(page) {
   );
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
 test.each(['light', 'dark'])(

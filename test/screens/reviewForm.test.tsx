@@ -224,7 +224,7 @@ describe('typing less', () => {
     const phone = await launch();
     await startTyping(TEA);
     await tap('Yesterday');
-    sees('Thu 19 Nov 2026');
+    sees('19 Nov 2026');
     await tap('Date');
     expect(button('20 November 2026')).toBeEnabled();
     expect(button('21 November 2026')).toBeDisabled();

@@ -36,7 +36,7 @@ export function DateField(): ReactElement {
         ref={ref}
         frame={frame}
         icon="calendar-outline"
-        shown={value && dayjs(value).format('ddd D MMM YYYY')}
+        shown={value && dayjs(value).format('D MMM YYYY')}
         renderSheet={renderCalendar}
       />
       <ChipRow
