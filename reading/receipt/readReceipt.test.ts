@@ -62,6 +62,8 @@ test.each([
   ['TWINE  $4.00', [], 'USD', true],
   ['TWINE  $4.00', ['CAD'], 'CAD', false],
   ['SERI SDN BHD 104477-K\nTWINE  4.00\nTOTAL  4.00', [], null, true],
+  ['TWINE  4.00\nTOTAL THB  4.00', [], 'THB', false],
+  ['Item  Price EUR\nTWINE  4.00', [], 'EUR', false],
   ['TWINE  RM4.00', [], 'MYR', false],
   ['เชือก  40.00 บาท', [], 'THB', false],
   ['เชือก  40.00', ['THB'], null, true],
@@ -173,3 +175,18 @@ test.each([
     ).toEqual(amounts);
   },
 );
+
+test.each([
+  '1250.00',
+  '1,250.00',
+  '1, 250.00',
+  '1.250,00',
+  '1 250,00',
+  "1'250.00",
+  '1,250.-',
+  '๑,๒๕๐.๐๐',
+])('an amount printed as %s is 1250.00', amount => {
+  expect(itemsIn(print(`LAWN MOWER    ${amount}`))).toEqual([
+    'LAWN MOWER 1250.00',
+  ]);
+});

@@ -25,6 +25,9 @@ const DAY_OR_HOURS =
   /\b\d\d?([/.-])\d\d?\1(?:\d\d){1,2}\b|\b\d\d?:\d\d\b|\d\.[03]0 ?(?:- ?\d\d\.[03]0|[ap]m\b)/i;
 /** A remark with a figure of its own, after the one that matters. */
 const AFTERWORD = /(\d[.,]\d\d\D{0,4}) (?:(?:you )?saved?|tare) .*/i;
+/** In `1 250,00` and `1, 250.00`. `1 250.00` is a count and an amount. */
+const SPACE_IN_THOUSANDS =
+  /(?<=(?:^| )\d\d?) (?=\d{3},\d\d\b)|(?<=\d,) (?=\d{3}\.\d\d)/g;
 /** Some tills print the tax and the total on one row. */
 const BEFORE_SECOND_LABEL = /(?<=[.,]\d\d) +(?=bal|tot)/i;
 
@@ -72,7 +75,9 @@ function readEntry(
   currency: CurrencyCode | null,
   notation: Notation,
 ): Entry {
-  const text = row.text.replace(AFTERWORD, '$1');
+  const text = row.text
+    .replace(AFTERWORD, '$1')
+    .replace(SPACE_IN_THOUSANDS, '');
   const { words, ...figures } = findFigures(text, currency, notation);
   const label = labelIn(words);
   const role = roleOfRow(text, isName(label) ? label : words);

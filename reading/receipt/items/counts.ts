@@ -1,3 +1,4 @@
+import { THAI } from '../../print/text';
 import { isWorkedOut, type Purchase } from '../bill/purchases';
 import { labelIn, SOLD_BY } from '../entries/labels';
 import { countAt } from '../entries/rates';
@@ -18,7 +19,7 @@ const SIGNED = [
 ];
 /** A bare number at either end of a label may also be part of the name. */
 const LEADING = new RegExp(
-  `^([1-9]\\d?)(?:[.,]0*)?(?: {2,}| (?!%|${SOLD_BY}))`,
+  `^([1-9]\\d?)(?:[.,]0*)?(?: {2,}|(?: |(?=[${THAI}]))(?!%|${SOLD_BY}(?![${THAI}])))`,
   'i',
 );
 const TRAILING = /(?:^| )([1-9]\d?)$/;
