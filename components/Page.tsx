@@ -4,10 +4,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { layout } from '../styles/layoutStyles';
 import { useSurfaceStyles } from '../styles/surfaceStyles';
+import { TapGate } from './TapGate';
 
 export const PageHeight = createContext(0);
 
@@ -17,12 +18,9 @@ export function Page({ children }: PropsWithChildren): ReactElement {
   return (
     <SafeAreaView style={useSurfaceStyles().page}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View
-          style={layout.fill}
-          onLayout={event => setHeight(event.nativeEvent.layout.height)}
-        >
+        <TapGate onLayout={event => setHeight(event.nativeEvent.layout.height)}>
           <PageHeight value={height}>{children}</PageHeight>
-        </View>
+        </TapGate>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -1,12 +1,12 @@
 import { groupBy } from 'es-toolkit/array';
-import type { Observation, PackageSize } from '../types/records';
+import type { Basis, Observation, PackageSize } from '../types/records';
 import { cachePerObject } from './cachePerObject';
 import { sizeOf } from './sizes';
 import {
+  basisOf,
   comparePrices,
   midpoint,
   unitPriceOf,
-  type Basis,
   type UnitPrice,
 } from './unitPrice';
 
@@ -49,11 +49,13 @@ export const latestOf = (
     ? null
     : observations.reduce((a, b) => (isNewer(b, a) ? b : a));
 
-export function lastSizeOf(
+/** What the latest price that has a size was for. */
+export function lastPackOf(
   observations: readonly Observation[],
-): PackageSize | null {
+): { size: PackageSize; quantity: number } | null {
   const latest = latestOf(observations.filter(({ sizeUnit }) => sizeUnit));
-  return latest && sizeOf(latest);
+  const size = latest && sizeOf(latest);
+  return size && { size, quantity: latest.quantity };
 }
 
 /** Splits a product's prices by currency and dimension, latest group first. */
@@ -67,8 +69,7 @@ export const groupsOf = cachePerObject(
       ({ price }) => price.currency + price.dimension,
     );
     return Object.values(groups).map(newestFirst => ({
-      currency: newestFirst[0].price.currency,
-      dimension: newestFirst[0].price.dimension,
+      ...basisOf(newestFirst[0].price),
       newestFirst,
       cheapestFirst: [...newestFirst].sort((a, b) =>
         comparePrices(a.price, b.price),

@@ -4,6 +4,7 @@ test.each([
   ['Oat milk', '  OAT \u00a0MILK\n'],
   ['Café', 'CAFE\u0301'],
   ['Weißbier', 'WEISSBIER'],
+  ["Lay's", 'Lay’s'],
   ['Tea', 'Ｔｅａ'],
   ['น้ำปลา', 'น\u0e4d\u0e49\u0e32\u200bปลา'],
   ['แป้ง', 'เเป้ง'],

@@ -20,13 +20,15 @@ export const tidyName = (text: string): string =>
 /** Names with the same key are the same name. */
 export const nameKey = (name: string): string =>
   // Going through upper case folds ß with ss, and ς with σ.
-  tidyName(name.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase());
+  tidyName(name.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase())
+    // iPhones type the curly apostrophe, and tags print the straight one.
+    .replace(/[’‘ʼ]/g, "'");
 
 /** A name's words without case, accents, Thai tone marks or punctuation. */
 export function searchWords(name: string): string[] {
   return (
-    plainDigits(deburr(nameKey(name)))
-      .replace(/['\u0e47-\u0e4c]/g, '')
+    plainDigits(deburr(nameKey(name)).normalize('NFD'))
+      .replace(/['\u0300-\u036f\u0e47-\u0e4c]/g, '')
       .match(/[^\s!-/:-@[-`{-~]+/g) ?? []
   );
 }

@@ -16,6 +16,7 @@ const PANTRY = named(
   'น้ำปลาแท้',
   'นมสด',
   'Eggs',
+  'ΓΆΛΑ',
 );
 
 test.each([
@@ -25,6 +26,7 @@ test.each([
   ["ben's", ['Ben’s ketchup']],
   ['ข้าว มะลิ', ['ข้าวหอมมะลิ']],
   ['rice', ['Rice noodles', 'Rice']],
+  ['γαλα', ['ΓΆΛΑ']],
   ['.*', []],
 ])('searching for %s finds %j', (query, found) => {
   expect(namesOf(search(PANTRY, query))).toEqual(found);

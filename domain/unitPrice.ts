@@ -1,4 +1,5 @@
 import type {
+  Basis,
   CurrencyCode,
   Decimal,
   Dimension,
@@ -15,12 +16,6 @@ import {
 
 /** An amount of money for an amount of goods, saved or not. */
 export type Offer = Contents & Pick<Observation, 'priceMinor' | 'currency'>;
-
-/** Prices are comparable only when they share both of these. */
-export interface Basis {
-  currency: CurrencyCode;
-  dimension: Dimension;
-}
 
 /**
  * Minor units per 100 g, litre or item. It is a fraction because floats put
@@ -65,6 +60,11 @@ export function unitPriceOf(offer: Offer): UnitPrice {
     exactBaseAmount(offer),
   );
 }
+
+export const basisOf = ({ currency, dimension }: Basis): Basis => ({
+  currency,
+  dimension,
+});
 
 export const haveSameBasis = (a: Basis, b: Basis): boolean =>
   a.currency === b.currency && a.dimension === b.dimension;

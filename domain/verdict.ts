@@ -1,11 +1,10 @@
 import { clamp } from 'es-toolkit/math';
-import type { Id, Observation } from '../types/records';
+import type { Basis, Id, Observation } from '../types/records';
 import { groupsOf, usualOf, type Sighting } from './figures';
 import {
   comparePrices,
   haveSameBasis,
   unitPriceOf,
-  type Basis,
   type UnitPrice,
 } from './unitPrice';
 

@@ -26,7 +26,8 @@ export function readTypedSize({
 > {
   const text = size.trim();
   if (text === '') {
-    return accept(null);
+    // With `kg` chosen, the shopper does not mean a price per item.
+    return unit === '' || unit === 'item' ? accept(null) : refuse('missing');
   }
   const typedUnit = unitTypedIn(text);
   if (typedUnit && typedUnit !== unit) {

@@ -11,10 +11,9 @@ const draft = fields => ({
 
 test('a confirmed entry is tidy, with blanks as null', () => {
   expect(
-    confirm(
-      draft({ product: ' Green  tea ', merchant: ' ', note: '\n', unit: 'g' }),
-      { today },
-    ).value,
+    confirm(draft({ product: ' Green  tea ', merchant: ' ', note: '\n' }), {
+      today,
+    }).value,
   ).toEqual({
     productName: 'Green tea',
     merchantName: null,
@@ -33,6 +32,7 @@ test('a confirmed entry is tidy, with blanks as null', () => {
 test.each([
   [{ date: '2026-11-21' }, { date: 'future' }],
   [{ date: '2026-02-30' }, { date: 'missing' }],
+  [{ unit: 'kg' }, { size: 'missing' }],
   [{ currency: 'XXX' }, { currency: 'missing' }],
   [{ size: '500 g', unit: 'kg' }, { size: 'otherUnit' }],
   [{ size: '8 fl oz', unit: 'oz' }, { size: 'notANumber' }],

@@ -21,6 +21,7 @@ export const layout = StyleSheet.create({
   spreadStart: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   spreadEnd: { flexShrink: 1, marginLeft: 'auto' },
   centredText: { textAlign: 'center' },
+  untouchable: { pointerEvents: 'none' },
   pressed: { opacity: 0.55 },
   disabled: { opacity: 0.35 },
 });

@@ -1,9 +1,9 @@
-import type { Id, ScanSubject, Source } from './records';
+import type { Basis, Id, ScanSubject, Source } from './records';
 
 /** Each screen, and what it is opened with. */
 export type Routes = {
   Home: undefined;
-  Product: { productId: Id };
+  Product: { productId: Id; basis?: Basis };
   Scan: { subject: ScanSubject; merchant: string };
   Checklist: undefined;
   Review: undefined;

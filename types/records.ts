@@ -31,6 +31,12 @@ export interface PackageSize {
   unit: Unit;
 }
 
+/** Prices are comparable only when they share both of these. */
+export interface Basis {
+  currency: CurrencyCode;
+  dimension: Dimension;
+}
+
 export type ScanSubject = 'tag' | 'receipt';
 export type Source = ScanSubject | 'manual';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { pauseTaps } from '../../hooks/tapPause';
 import { useButtonStyles } from '../../styles/buttonStyles';
 import { Words } from '../Words';
 import { Touchable } from './Touchable';
@@ -31,7 +32,14 @@ export function ChipRow({
       contentContainerStyle={styles.chips}
     >
       {chips.map(({ title, chosen, onPress }, place) => (
-        <Touchable key={place} style={styles.chipTarget} onPress={onPress}>
+        <Touchable
+          key={place}
+          style={styles.chipTarget}
+          onPress={() => {
+            pauseTaps();
+            onPress();
+          }}
+        >
           <View style={[styles.chip, chosen && styles.chipChosen]}>
             <Words
               kind="label"

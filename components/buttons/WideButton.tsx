@@ -19,8 +19,6 @@ interface Props {
   title: string;
   kind?: keyof typeof LOOK;
   disabled?: boolean;
-  /** Takes no taps for a moment, and does not flicker to say so. */
-  resting?: boolean;
   /** Its action is under way. */
   busy?: boolean;
   /** Shares a row with other buttons. */
@@ -32,7 +30,6 @@ export function WideButton({
   title,
   kind = 'main',
   disabled,
-  resting,
   busy,
   inRow,
   onPress,
@@ -45,7 +42,7 @@ export function WideButton({
       aria-label={title}
       loading={busy}
       loadingProps={{ color: usePalette()[ink] }}
-      disabled={disabled || resting}
+      disabled={disabled}
       containerStyle={[inRow && layout.fill, disabled && layout.disabled]}
       buttonStyle={[styles.wide, styles[face]]}
       disabledStyle={styles[face]}

@@ -1,5 +1,4 @@
-import { Overlay } from '@rneui/themed';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -7,12 +6,16 @@ import { layout } from '../../styles/layoutStyles';
 import { useOverlayStyles } from '../../styles/overlayStyles';
 import { WideButton } from '../buttons/WideButton';
 import { Callout } from '../Callout';
+import { TextBox } from '../forms/TextBox';
 import { Heading } from '../Heading';
 import { Words } from '../Words';
+import { Layer } from './Layer';
 
-interface Props extends PropsWithChildren {
+interface Props {
   title: string;
   body?: string;
+  /** A box for a typed answer. Its return key says yes. */
+  field?: ComponentProps<typeof TextBox>;
   yes: string;
   no?: string;
   /** What to say when `onYes` rejects. */
@@ -34,20 +37,13 @@ export function Question({
   ready = true,
   onYes,
   onNo,
-  children,
+  field,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useOverlayStyles();
   const { busy, failed, attempt } = useAttempt();
   return (
-    <Overlay
-      isVisible
-      aria-label={title}
-      backdropStyle={styles.backdrop}
-      overlayStyle={styles.dialog}
-      pressableProps={{ accessible: false }}
-      onBackdropPress={onNo}
-    >
+    <Layer label={title} style={styles.dialog} onClose={onNo}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.dialogScroll}
@@ -55,7 +51,9 @@ export function Question({
       >
         <Heading>{title}</Heading>
         {body !== undefined && <Words>{body}</Words>}
-        {children}
+        {field && (
+          <TextBox {...field} onSubmitEditing={() => ready && attempt(onYes)} />
+        )}
         {failed && (
           <Callout kind="failure">{failure ?? t('common.saveFailed')}</Callout>
         )}
@@ -70,11 +68,11 @@ export function Question({
           <WideButton
             kind="plain"
             title={no ?? t('common.cancel')}
-            resting={busy}
+            disabled={busy}
             onPress={onNo}
           />
         </View>
       </ScrollView>
-    </Overlay>
+    </Layer>
   );
 }

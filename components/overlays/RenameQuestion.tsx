@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readName } from '../../domain/names';
-import { TextBox } from '../forms/TextBox';
 import { Question } from './Question';
 
 interface Props {
@@ -36,13 +35,12 @@ export function RenameQuestion({
       ready={error === undefined}
       onYes={() => name.ok && onRename(name.value)}
       onNo={onClose}
-    >
-      <TextBox
-        autoFocus
-        frame={{ label: t('common.name'), error }}
-        value={typed}
-        onChangeText={setTyped}
-      />
-    </Question>
+      field={{
+        autoFocus: true,
+        frame: { label: t('common.name'), error },
+        value: typed,
+        onChangeText: setTyped,
+      }}
+    />
   );
 }

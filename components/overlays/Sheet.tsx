@@ -1,4 +1,3 @@
-import { Overlay } from '@rneui/themed';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,6 +14,7 @@ import { layout } from '../../styles/layoutStyles';
 import { useOverlayStyles } from '../../styles/overlayStyles';
 import { GlyphButton } from '../buttons/GlyphButton';
 import { Heading } from '../Heading';
+import { Layer } from './Layer';
 
 const RISE = 160;
 
@@ -48,13 +48,10 @@ export function Sheet({
   }, [translateY]);
 
   return (
-    <Overlay
-      isVisible
-      aria-label={title}
-      backdropStyle={styles.backdrop}
-      overlayStyle={[styles.sheetPlace, tall && layout.fill]}
-      pressableProps={{ accessible: false }}
-      onBackdropPress={onClose}
+    <Layer
+      label={title}
+      style={[styles.sheetPlace, tall && layout.fill]}
+      onClose={onClose}
     >
       <Animated.View
         style={[
@@ -73,6 +70,6 @@ export function Sheet({
         </View>
         {tall ? children : <ScrollView>{children}</ScrollView>}
       </Animated.View>
-    </Overlay>
+    </Layer>
   );
 }

@@ -30,7 +30,12 @@ function NoticeBar({ text, action }: Notice) {
         {text}
       </Words>
       {action && (
-        <Touchable style={styles.toastAction} onPress={action.onPress}>
+        <Touchable
+          // The toast's own swipe would take over at the least slip of the thumb.
+          cancelable={false}
+          style={styles.toastAction}
+          onPress={action.onPress}
+        >
           <Words kind="button" colour="background">
             {action.title}
           </Words>

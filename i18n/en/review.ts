@@ -103,7 +103,7 @@ export const problems = {
   currency: { missing: 'Choose a currency.' },
   size: {
     ...number,
-    missing: 'Enter a size.',
+    missing: 'Enter the size, or tap its unit again to clear it.',
     tooManyDecimals: 'Use at most {{decimals, number}} decimal places.',
     noUnit: 'Choose a unit below.',
     otherUnit: 'It is typed in another unit than the one chosen below.',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WideButton } from '../../components/buttons/WideButton';
 import { Words } from '../../components/Words';
-import { useJustAppeared } from '../../hooks/useJustAppeared';
+import { useTapPause } from '../../hooks/tapPause';
 import { percent, useCaptureStyles } from '../../styles/captureStyles';
 import { layout } from '../../styles/layoutStyles';
 
@@ -15,6 +15,7 @@ interface Props {
 export function ReadingProgress({ share, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useCaptureStyles();
+  useTapPause();
   return (
     <>
       <Words kind="small" colour="quiet" style={layout.centredText}>
@@ -31,12 +32,7 @@ export function ReadingProgress({ share, onCancel }: Props): ReactElement {
       >
         <View style={[styles.progress, { width: percent(share) }]} />
       </View>
-      <WideButton
-        kind="plain"
-        title={t('common.cancel')}
-        resting={useJustAppeared()}
-        onPress={onCancel}
-      />
+      <WideButton kind="plain" title={t('common.cancel')} onPress={onCancel} />
     </>
   );
 }

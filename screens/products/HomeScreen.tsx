@@ -68,7 +68,8 @@ export function HomeScreen(): ReactElement {
           onPress={() => stack.navigate('Settings')}
         />
       </PageHeader>
-      <ProductList />
+      {/* An emptied list hides its search box, so it must forget the search. */}
+      <ProductList key={String(count === 0)} />
     </Page>
   );
 }

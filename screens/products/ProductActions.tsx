@@ -5,6 +5,7 @@ import { MenuRow } from '../../components/overlays/MenuRow';
 import { Question } from '../../components/overlays/Question';
 import { RenameQuestion } from '../../components/overlays/RenameQuestion';
 import { SearchSheet } from '../../components/overlays/SearchSheet';
+import { SharedModal } from '../../components/overlays/SharedModal';
 import { Sheet } from '../../components/overlays/Sheet';
 import { LIMITS } from '../../constants/limits';
 import { search } from '../../domain/search';
@@ -20,17 +21,36 @@ type Step =
   | 'delete'
   | { mergeInto: Product };
 
-export function ProductActions({
-  product,
-}: {
+interface Props {
   product: ProductHistory;
-}): ReactElement {
+}
+
+export function ProductActions({ product }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <GlyphButton
+        icon="dots-vertical"
+        label={t('products.actions')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SharedModal aria-label={t('products.actions')} onRequestClose={close}>
+          <ActionSteps product={product} close={close} />
+        </SharedModal>
+      )}
+    </>
+  );
+}
+
+function ActionSteps({ product, close }: Props & { close(): void }) {
   const { t } = useTranslation();
   const stack = useStack();
   const { history } = useStores();
   const { products } = useHistory();
-  const [step, setStep] = useState<Step>();
-  const close = () => setStep(undefined);
+  const [step, setStep] = useState<Step>('menu');
   const count = product.observations.length;
 
   async function rename(name: string) {
@@ -49,11 +69,6 @@ export function ProductActions({
 
   return (
     <>
-      <GlyphButton
-        icon="dots-vertical"
-        label={t('products.actions')}
-        onPress={() => setStep('menu')}
-      />
       {step === 'menu' && (
         <Sheet title={t('products.actions')} onClose={close}>
           <MenuRow

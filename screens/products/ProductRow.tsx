@@ -7,6 +7,7 @@ import { LabelChip } from '../../components/prices/LabelChip';
 import { showUnitPrice } from '../../components/prices/wording';
 import { Words } from '../../components/Words';
 import { showMoney } from '../../domain/money';
+import { basisOf } from '../../domain/unitPrice';
 import { judgeSaved } from '../../domain/verdict';
 import { useStack } from '../../hooks/useStack';
 import { layout } from '../../styles/layoutStyles';
@@ -23,9 +24,12 @@ export const ProductRow = memo(({ product, price = product.latest }: Props) => {
   const { t } = useTranslation();
   const stack = useStack();
   const verdict = price && judgeSaved(price, product.observations);
+  const basis = price ? basisOf(price) : undefined;
   return (
     <ListRow
-      onPress={() => stack.navigate('Product', { productId: product.id })}
+      onPress={() =>
+        stack.navigate('Product', { productId: product.id, basis })
+      }
     >
       <View style={layout.spread}>
         <Words kind="strong" style={layout.spreadStart}>

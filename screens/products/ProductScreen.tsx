@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segments } from '../../components/forms/Segments';
@@ -10,12 +10,14 @@ import { PageHeader } from '../../components/PageHeader';
 import { showPlace } from '../../components/prices/wording';
 import { Words } from '../../components/Words';
 import { groupsOf } from '../../domain/figures';
-import { haveSameBasis, type Basis } from '../../domain/unitPrice';
+import { basisOf, haveSameBasis } from '../../domain/unitPrice';
+import { useStack } from '../../hooks/useStack';
 import { useHistory } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
 import { useProductStyles } from '../../styles/productStyles';
 import type { ProductHistory } from '../../types/history';
 import type { ScreenProps } from '../../types/navigation';
+import type { Basis } from '../../types/records';
 import { FiguresCard } from './FiguresCard';
 import { HistoryRow } from './HistoryRow';
 import { ProductActions } from './ProductActions';
@@ -26,16 +28,28 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   // It is gone for a moment between its deletion or merge and leaving.
   return (
     <Page>
-      {product && <ProductDetail key={product.id} product={product} />}
+      {product && (
+        <ProductDetail
+          key={product.id}
+          product={product}
+          chosen={route.params.basis}
+        />
+      )}
     </Page>
   );
 }
 
-function ProductDetail({ product }: { product: ProductHistory }) {
+function ProductDetail({
+  product,
+  chosen,
+}: {
+  product: ProductHistory;
+  chosen?: Basis;
+}) {
   const { t } = useTranslation();
   const styles = useProductStyles();
   const { merchants, settings } = useHistory();
-  const [chosen, setChosen] = useState<Basis | null>(null);
+  const stack = useStack();
   const groups = groupsOf(product.observations);
   const group =
     groups.find(each => chosen && haveSameBasis(each, chosen)) ?? groups.at(0);
@@ -61,7 +75,7 @@ function ProductDetail({ product }: { product: ProductHistory }) {
               options={groups}
               chosen={group}
               titleOf={titleOf}
-              onChoose={setChosen}
+              onChoose={option => stack.setParams({ basis: basisOf(option) })}
             />
           )}
           <FiguresCard group={group} product={product} />

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WideButton } from '../../components/buttons/WideButton';
-import { currentDay } from '../../domain/days';
+import { offerFields } from '../../review/draft';
 import { useHistory } from '../../store/context';
-import { draftFor } from '../../store/history/selectors';
 import { layout } from '../../styles/layoutStyles';
 import { useSurfaceStyles } from '../../styles/surfaceStyles';
 import type { Observation, Product } from '../../types/records';
@@ -18,34 +17,24 @@ interface Props {
 /** Opens the form with as much of the last price as is likely to hold. */
 export function RecordButtons({ product, last }: Props): ReactElement {
   const { t } = useTranslation();
-  const history = useHistory();
   const start = useStartCapture();
-  const same = last && {
-    ...draftFor(history, last),
-    date: currentDay(),
-    note: '',
-  };
-  const changed = {
-    ...same,
-    product: product.name,
-    price: '',
-    quantity: '1',
-    merchant: '',
-  };
+  const merchant =
+    useHistory().merchants.get(last?.merchantId ?? null)?.name ?? '';
+  const likeLast = { product: product.name, ...(last && offerFields(last)) };
   return (
     <View style={[useSurfaceStyles().footer, layout.row]}>
-      {same && (
+      {last && (
         <WideButton
           inRow
           kind="plain"
           title={t('products.detail.samePrice')}
-          onPress={() => start('manual', same)}
+          onPress={() => start('manual', { ...likeLast, merchant })}
         />
       )}
       <WideButton
         inRow
         title={t('products.detail.newPrice')}
-        onPress={() => start('manual', changed)}
+        onPress={() => start('manual', { ...likeLast, price: '' })}
       />
     </View>
   );

@@ -5,7 +5,6 @@ import { WideButton } from '../../components/buttons/WideButton';
 import { Callout } from '../../components/Callout';
 import { PageHeight } from '../../components/Page';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useJustAppeared } from '../../hooks/useJustAppeared';
 import type { ReviewRun } from '../../store/capture/state';
 import { useStores } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
@@ -30,15 +29,12 @@ export function ReviewFooter({ run, onSave }: Props): ReactElement {
   const { failed, attempt } = useAttempt();
   const pageHeight = use(PageHeight);
   const stacked = pageHeight / useWindowDimensions().fontScale >= ROOM_TO_STACK;
-  // A double tap on one receipt line must not decide the next one unseen.
-  const resting = useJustAppeared() && run.source === 'receipt' && !run.editing;
   const { editing } = run;
 
   const save = (
     <WideButton
       inRow={!stacked}
       title={t('common.save')}
-      resting={resting}
       onPress={() => attempt(onSave)}
     />
   );
@@ -59,7 +55,6 @@ export function ReviewFooter({ run, onSave }: Props): ReactElement {
           inRow
           kind="plain"
           title={t('common.cancel')}
-          resting={resting}
           onPress={capture.stop}
         />
         {editing && (
@@ -77,7 +72,6 @@ export function ReviewFooter({ run, onSave }: Props): ReactElement {
             inRow
             kind="plain"
             title={t('review.skip')}
-            resting={resting}
             onPress={capture.skip}
           />
         )}

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { currentDay } from '../../domain/days';
+import { useTapPause } from '../../hooks/tapPause';
 import type { Draft } from '../../review/draft';
 import { confirm } from '../../review/validation';
 import type { ReviewRun } from '../../store/capture/state';
@@ -43,6 +44,7 @@ export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
   );
   const { subscribe, setFocus } = form;
   const { scroller, row, reveal } = useRowInSight();
+  useTapPause();
 
   useEffect(
     () =>

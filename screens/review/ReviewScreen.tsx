@@ -50,5 +50,9 @@ export function ReviewScreen(): ReactElement {
     }
   }, [run]);
 
-  return <Page>{run && <ReviewForm key={run.position} run={run} />}</Page>;
+  return (
+    <Page>
+      {run && <ReviewForm key={run.tasks[run.position].id} run={run} />}
+    </Page>
+  );
 }

@@ -6,7 +6,7 @@ import { VerdictSummary } from '../../components/prices/VerdictSummary';
 import { showPack, showPlace } from '../../components/prices/wording';
 import { Words } from '../../components/Words';
 import { figuresOf, groupsOf } from '../../domain/figures';
-import { haveSameBasis } from '../../domain/unitPrice';
+import { basisOf, haveSameBasis } from '../../domain/unitPrice';
 import { judgeSaved } from '../../domain/verdict';
 import { useStack } from '../../hooks/useStack';
 import { useHistory } from '../../store/context';
@@ -49,7 +49,12 @@ export function SavedCard({ product, price }: Props): ReactElement {
       <WideButton
         kind="plain"
         title={t('review.saved.history')}
-        onPress={() => stack.popTo('Product', { productId: product.id })}
+        onPress={() =>
+          stack.popTo('Product', {
+            productId: product.id,
+            basis: basisOf(price),
+          })
+        }
       />
     </View>
   );

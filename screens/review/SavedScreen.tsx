@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { WideButton } from '../../components/buttons/WideButton';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
-import { useJustAppeared } from '../../hooks/useJustAppeared';
 import { useStack } from '../../hooks/useStack';
 import { useHistory } from '../../store/context';
 import { findSaved } from '../../store/history/selectors';
@@ -19,7 +18,6 @@ export function SavedScreen({ route }: ScreenProps<'Saved'>): ReactElement {
   const { t } = useTranslation();
   const stack = useStack();
   const start = useStartCapture('replace');
-  const resting = useJustAppeared();
   const history = useHistory();
   const saved = findSaved(history, priceIds);
   const merchant =
@@ -46,13 +44,11 @@ export function SavedScreen({ route }: ScreenProps<'Saved'>): ReactElement {
       <View style={useSurfaceStyles().footer}>
         <WideButton
           title={t('review.saved.addAnother')}
-          resting={resting}
           onPress={() => start(source, { merchant })}
         />
         <WideButton
           kind="plain"
           title={t('review.saved.done')}
-          resting={resting}
           onPress={stack.goBack}
         />
       </View>

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WideButton } from '../../components/buttons/WideButton';
-import { TextBox } from '../../components/forms/TextBox';
 import { Question } from '../../components/overlays/Question';
 import { notify } from '../../components/overlays/Toasts';
 import { nameKey } from '../../domain/names';
@@ -39,14 +38,13 @@ export function DeleteAllData(): ReactElement {
           ready={nameKey(typed) === nameKey(word)}
           onYes={erase}
           onNo={() => setTyped(null)}
-        >
-          <TextBox
-            frame={{ label: t('settings.erase.prompt', { word }) }}
-            value={typed}
-            autoCapitalize="characters"
-            onChangeText={setTyped}
-          />
-        </Question>
+          field={{
+            frame: { label: t('settings.erase.prompt', { word }) },
+            value: typed,
+            autoCapitalize: 'characters',
+            onChangeText: setTyped,
+          }}
+        />
       )}
     </>
   );

@@ -65,3 +65,32 @@ test('with 50,000 prices, lists mount only the rows in sight', async () => {
   await shopper.sees('2,000 comparable prices');
   expect(await shopper.page.locator('#root button').count()).toBeLessThan(80);
 });
+
+test('the second half of a double tap never lands on what the first one revealed', async () => {
+  const shopper = await openApp();
+  const { page } = shopper;
+  // Finds where `hidden` will lie, then taps `first` and that spot in quick turn.
+  async function tapThrough(first, hidden, wayBack) {
+    await shopper.tap(first);
+    await shopper.button(hidden).hover();
+    const { x, y } = await shopper.button(hidden).boundingBox();
+    await shopper.tap(...wayBack);
+    await shopper.button(first).hover();
+    await page.clock.pauseAt((await page.evaluate('Date.now()')) + 5000);
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(150);
+    await page.mouse.click(x + 20, y + 20);
+    await page.clock.resume();
+    await shopper.button(hidden).hover();
+  }
+  await shopper.useTool('Load sample history');
+  await page.clock.install();
+  await shopper.tap(/^Eggs/);
+
+  await tapThrough('Same price again', 'Save', ['Cancel']);
+  await shopper.tap('Cancel', 'Product actions');
+  await tapThrough('Delete product', 'Delete', ['Cancel', 'Product actions']);
+  await shopper.tap('Cancel');
+  await shopper.sees('5 comparable prices');
+});

@@ -14,6 +14,7 @@ import {
   startTyping,
   tap,
   type,
+  wait,
 } from './shopper';
 
 async function launchInto(health, observations = []) {
@@ -89,6 +90,7 @@ describe('a crash in a screen', () => {
       throw new Error('planted');
     });
     await type({ Price: '25' });
+    await wait();
     sees('This screen stopped working');
     [fault, quiet].forEach(spy => spy.mockRestore());
   }

@@ -133,7 +133,7 @@ describe('deleting', () => {
     sees('Price deleted', 'No prices yet');
     expect(savedPrices(phone)).toEqual([]);
 
-    await tap('Undo');
+    await tap('New price', 'Cancel', 'Undo');
     await wait(TIMING.undo);
     expect(savedPrices(phone)).toEqual([swiped]);
     await tap('฿40.00 for 1 kg');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sortBy } from 'es-toolkit/array';
 import { price, prices } from '../sampleRecords';
 import {
+  addPrice,
   button,
   field,
   figure,
@@ -144,4 +145,41 @@ describe('a product', () => {
     await tap('Merchants');
     sees('1 price');
   });
+});
+
+describe('recording from a product', () => {
+  test('takes the day of the tap, however long the page was open', async () => {
+    await launch(prices([40]));
+    await tap('Rice');
+    jest.setSystemTime(new Date(2026, 10, 23));
+    await tap('Same price again');
+    sees('23 Nov 2026');
+  });
+
+  test('keeps a multipack whole', async () => {
+    await launch([price(90, { quantity: 6, sizeValue: 330, sizeUnit: 'ml' })]);
+    await tap('Rice', 'New price');
+    await type({ Price: '85' });
+    sees('฿42.93/l');
+    await type({ 'Package size': '', Quantity: '1' });
+    await tap('Last: 6 × 330 ml');
+    sees('฿42.93/l');
+  });
+
+  test('See history opens the group of the price just saved', async () => {
+    await launch([price(40, { observedOn: '2026-11-20' })]);
+    await tap('Rice', 'New price', 'Yesterday');
+    await type({ Price: '30', Unit: 'l' });
+    await tap('Save', 'See history');
+    sees('1 comparable price, in THB per litre');
+  });
+});
+
+test('a search is forgotten along with the last product', async () => {
+  await launch(prices([40]));
+  await type({ Search: 'ric' });
+  await tap('Rice', 'Product actions', 'Delete product', 'Delete');
+  await addPrice({ Product: 'Milk', Price: '20' });
+  await tap('Done');
+  sees('Milk');
 });

@@ -4,6 +4,7 @@ import { price, prices } from '../sampleRecords';
 import {
   addPrice,
   button,
+  choose,
   field,
   isShown,
   launch,
@@ -62,6 +63,15 @@ describe('mistakes', () => {
       expect(screen.queryByRole('alert')).toBeNull();
     }
     expect(savedPrices(phone)).toEqual([]);
+  });
+
+  test('a unit with no size is not taken for a price per item', async () => {
+    await launch();
+    await startTyping({ ...TEA, Unit: 'kg' });
+    await tap('Save');
+    sees('Enter the size, or tap its unit again to clear it.');
+    await choose('kg');
+    sees('฿25.00/item');
   });
 
   test('the first of several takes the focus', async () => {

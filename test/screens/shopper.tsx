@@ -35,6 +35,7 @@ export async function open(phone) {
     screen.unmount();
   }
   render(<App services={phone} />);
+  await wait(0);
   await wait();
   return phone;
 }

@@ -7,7 +7,7 @@ import {
 } from '../../../components/buttons/ChipRow';
 import { TextBox } from '../../../components/forms/TextBox';
 import { showSize } from '../../../components/prices/wording';
-import { lastSizeOf } from '../../../domain/figures';
+import { lastPackOf } from '../../../domain/figures';
 import { suggest } from '../../../domain/search';
 import { sizeFields } from '../../../review/draft';
 import { useCapture, useHistory } from '../../../store/context';
@@ -39,7 +39,7 @@ export function ProductField(): ReactElement {
   const offersSize = useDraftValue('size') === '' && isReceiptLine;
 
   function chipFor({ name, observations }: ProductHistory): Chip {
-    const size = offersSize && lastSizeOf(observations);
+    const size = offersSize && lastPackOf(observations)?.size;
     return {
       title: size ? `${name} · ${showSize(t, size)}` : name,
       onPress: () => fill({ product: name, ...(size ? sizeFields(size) : {}) }),

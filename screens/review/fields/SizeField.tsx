@@ -1,11 +1,12 @@
+import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../components/buttons/ChipRow';
 import { FieldPair } from '../../../components/forms/FieldPair';
 import { TextBox } from '../../../components/forms/TextBox';
-import { showSize } from '../../../components/prices/wording';
+import { showContents } from '../../../components/prices/wording';
 import { Words } from '../../../components/Words';
-import { lastSizeOf } from '../../../domain/figures';
+import { lastPackOf } from '../../../domain/figures';
 import { readQuantity } from '../../../domain/sizes';
 import { sizeFields } from '../../../review/draft';
 import { unitTypedIn } from '../../../review/typedSize';
@@ -24,7 +25,6 @@ export function SizeField(): ReactElement {
   const size = useDraftField('size');
   const quantity = useDraftField('quantity');
   const packs = readQuantity(quantity.value);
-  const lastSize = lastSizeOf(useKnownProduct()?.observations ?? []);
 
   function typeSize(text: string) {
     const unit = unitTypedIn(text);
@@ -54,16 +54,27 @@ export function SizeField(): ReactElement {
           {t('review.totalForAll', { quantity: packs.value })}
         </Words>
       )}
-      {lastSize && size.value === '' && (
-        <ChipRow
-          chips={[
-            {
-              title: t('review.last', { value: showSize(t, lastSize) }),
-              onPress: () => fill(sizeFields(lastSize)),
-            },
-          ]}
-        />
-      )}
+      {size.value === '' && <LastSizeChips />}
     </>
   );
+}
+
+/** The product's last size and, if that was a multipack, the whole of it. */
+function LastSizeChips() {
+  const { t } = useTranslation();
+  const fill = useFill();
+  const last = lastPackOf(useKnownProduct()?.observations ?? []);
+  if (!last) {
+    return null;
+  }
+  const { size, quantity } = last;
+  const chipFor = (packs: number) => ({
+    title: t('review.last', { value: showContents(t, packs, size) }),
+    onPress: () =>
+      fill({
+        ...sizeFields(size),
+        ...(packs > 1 && { quantity: String(packs) }),
+      }),
+  });
+  return <ChipRow chips={uniq([quantity, 1]).map(chipFor)} />;
 }

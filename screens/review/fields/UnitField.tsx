@@ -35,8 +35,9 @@ export function UnitField(): ReactElement {
   const titleOf = (option: Unit) => t(`prices.unit.${option}`);
 
   function choose(option: Unit) {
+    const clears = option === unit && typedSize.trim() === '';
     // The size's mark covers its unit, so it is settled along with it.
-    fill({ unit: option, size: typedSize });
+    fill({ unit: clears ? '' : option, size: typedSize });
     setListing(false);
   }
 
