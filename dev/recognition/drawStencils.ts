@@ -15,6 +15,7 @@ const SIGNS_AND_RIVALS = '£€฿¢$(0124689';
 const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙/';
 const FAMILIES = {
   Inter: SIGNS_AND_RIVALS,
+  Oswald: SIGNS_AND_RIVALS.replace('฿', ''),
   'Noto Sans Thai': SIGNS_AND_RIVALS + THAI_DIGITS,
   Sarabun: SIGNS_AND_RIVALS + THAI_DIGITS,
 };

@@ -4,7 +4,7 @@ import { blobsOf, type Run } from './blobs';
 import type { Patch, Region } from './engine';
 import { aspectOf, inPhoto, regionAround, type Point } from './regions';
 
-const LEAST_SCORE = 0.55;
+const LEAST_SCORE = 0.5;
 const FEWEST_PIXELS = 10;
 /** A blob that fills less of its rectangle than this is several lines. */
 const LEAST_FILL = 0.55;

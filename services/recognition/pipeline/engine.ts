@@ -13,6 +13,12 @@ export interface Levels {
   paper: number;
 }
 
+/** A region with the greys of its print. */
+export interface Crop {
+  region: Region;
+  levels: Levels;
+}
+
 /** A region, drawn level and in grey on a picture of this many pixels. */
 export interface Patch extends Extent, Levels {
   region: Region;

@@ -23,7 +23,7 @@ const angleAt = (core: Region, guides: Region[], main: number) =>
 
 /** Undoes the shrinking that the detector was trained with. */
 const toFullSize = (core: Region) =>
-  grown(core, (0.8 * core.width * core.height) / (core.width + core.height));
+  grown(core, (0.75 * core.width * core.height) / (core.width + core.height));
 
 /** The lines in an area of the photo, without those that cross the rest. */
 export async function findRegions(

@@ -5,10 +5,12 @@ import { grown, holds, toBox } from './regions';
 import type { Scan } from './scan';
 import { repaired } from './repairs';
 import { asThai } from './thai/readThai';
-import { mayBeThai, showsThai } from './thai/script';
+import { mayBeThai } from './thai/script';
 
 /** Under this mean score, a line is a picture or another script. */
 const LEGIBLE = 0.55;
+/** What Tesseract makes of a barcode. */
+const BARS = /^[เแพ ]+$/;
 
 const isThai = ({ text }: Line) => /[ก-ฮ๐-๙]/.test(text);
 
@@ -22,19 +24,21 @@ const isMarkOf = (line: Line, { region }: Line) =>
     region,
   );
 
+/** Reads the Thai in PP-OCR's lines, and gives those worth keeping, repaired. */
 export async function finish(
   scan: Scan,
   latin: Line[],
-  probes: Line[],
+  hasThai: boolean,
 ): Promise<TextLine[]> {
-  const hasThai = await showsThai(scan, probes);
   const lines: Line[] = [];
   for (const line of latin) {
     lines.push(hasThai && mayBeThai(line) ? await asThai(scan, line) : line);
     scan.report(lines.length / latin.length);
   }
   return lines
-    .filter(line => isThai(line) || meanScore(line.glyphs) > LEGIBLE)
+    .filter(line =>
+      isThai(line) ? !BARS.test(line.text) : meanScore(line.glyphs) > LEGIBLE,
+    )
     .filter(line => !lines.some(other => isMarkOf(other, line)))
     .map(({ text, confidence, region }) => ({
       text: repaired(text, hasThai),

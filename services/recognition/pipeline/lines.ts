@@ -1,15 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
-import type { Levels, Reading, Region } from './engine';
+import type { Crop, Reading, Region } from './engine';
 import { confidenceOf, decodeSteps, inked, textOf, type Glyph } from './glyphs';
 import { levelsOf, softened } from './levels';
 import { aspectOf, grown } from './regions';
 import type { Scan } from './scan';
 import { settleTwins } from './twins';
-
-export interface Crop {
-  region: Region;
-  levels: Levels;
-}
 
 /** `text` is that of the glyphs until the line is read as Thai or repaired. */
 export interface Line extends Crop, Reading {
@@ -29,15 +24,16 @@ export const lineOf = ({ region, levels }: Crop, glyphs: Glyph[]): Line => ({
   confidence: confidenceOf(glyphs),
 });
 
-/** Reads a crop with PP-OCR. */
+/** Steps enough for any print, which still draw a line a quarter narrower. */
+const ampleSteps = (region: Region) => 4 + 4.4 * aspectOf(region);
+
+/** Reads a crop with PP-OCR, whose time goes by its steps along the line. */
 export async function readCrop(
   { engine, alphabet }: Scan,
   crop: Crop,
-  stretch = 1,
+  wantedSteps = ampleSteps(crop.region),
 ): Promise<Line> {
-  // Time goes by width, and a long line reads as well a quarter narrower.
-  const wanted = stretch * (4 + 4.4 * aspectOf(crop.region));
-  const steps = Math.min(Math.round(wanted), MOST_STEPS);
+  const steps = Math.min(Math.round(wantedSteps), MOST_STEPS);
   const patch = {
     region: crop.region,
     width: steps * STEP_WIDTH,
@@ -56,15 +52,8 @@ export const cropOf = async (
   levels: await levelsOf(engine, region),
 });
 
-const linesRead = new WeakMap<Region, Line>();
-
-/** Reads a region once, however often it is asked for. */
-export async function readRegion(scan: Scan, region: Region): Promise<Line> {
-  const line =
-    linesRead.get(region) ?? (await readCrop(scan, await cropOf(scan, region)));
-  linesRead.set(region, line);
-  return line;
-}
+export const readRegion = async (scan: Scan, region: Region): Promise<Line> =>
+  readCrop(scan, await cropOf(scan, region));
 
 /** Grows with each clear glyph, and falls with each unclear one. */
 const meritOf = ({ glyphs }: Line): number =>
@@ -78,6 +67,10 @@ export async function readAgain(scan: Scan, line: Line): Promise<Line> {
   } = line;
   const longer = grown(line.region, height * 0.15, 0);
   const closer = grown(longer, 0, -height * 0.08);
-  const second = await readCrop(scan, { region: closer, levels }, 1.2);
+  const second = await readCrop(
+    scan,
+    { region: closer, levels },
+    1.2 * ampleSteps(closer),
+  );
   return meritOf(second) > meritOf(line) ? { ...second, region: longer } : line;
 }

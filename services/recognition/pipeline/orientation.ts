@@ -1,4 +1,4 @@
-import type { Region } from './engine';
+import { sumBy } from 'es-toolkit/math';
 import { inked, meanScore, SURE } from './glyphs';
 import { readRegion, type Line } from './lines';
 import { upsideDown } from './regions';
@@ -8,11 +8,13 @@ import type { Scan } from './scan';
 const ONE_WAY = /[2-57A-GKPRTYaef-krt]/;
 /** A level photo is seldom upside down, so that takes this many more glyphs. */
 const BENEFIT_OF_DOUBT = 3;
+const DECISIVE = 15;
 
 const sureGlyphs = ({ glyphs }: Line) =>
   inked(glyphs).filter(({ score }) => score > SURE).length;
 
-const readsWell = (line: Line) =>
+/** Whether a line reads so well that it can hardly be upside down. */
+export const isUpright = (line: Line): boolean =>
   sureGlyphs(line) >= 5 &&
   meanScore(line.glyphs) > SURE &&
   ONE_WAY.test(line.text);
@@ -25,14 +27,10 @@ export async function isUpsideDown(
   const isLevel = sample.every(({ angle }) => Math.abs(angle) < Math.PI / 4);
   let lead = isLevel ? BENEFIT_OF_DOUBT : 0;
   for (const region of sample) {
-    const line = await readRegion(scan, region);
-    if (readsWell(line)) {
-      return false;
+    if (Math.abs(lead) < DECISIVE) {
+      lead += sureGlyphs(await readRegion(scan, region));
+      lead -= sureGlyphs(await readRegion(scan, upsideDown(region)));
     }
-    lead += sureGlyphs(line);
-  }
-  for (const region of sample) {
-    lead -= sureGlyphs(await readRegion(scan, upsideDown(region)));
   }
   return lead < 0;
 }

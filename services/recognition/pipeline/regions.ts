@@ -102,12 +102,17 @@ export const toBox = ({ centreX, centreY, ...shape }: Region): Box => ({
 
 export const aspectOf = ({ width, height }: Extent): number => width / height;
 
+/** Where a region's centre lies, along and across another from its centre. */
+export const offsetOf = (region: Region, from: Region): Point =>
+  turn(
+    { x: region.centreX - from.centreX, y: region.centreY - from.centreY },
+    -from.angle,
+  );
+
 /** Whether the centre of `inner` lies in `outer`. */
 export function holds(outer: Region, inner: Region): boolean {
-  const { left, top } = boundsIn(outer, [
-    { x: inner.centreX, y: inner.centreY },
-  ]);
-  return Math.abs(left) < outer.width / 2 && Math.abs(top) < outer.height / 2;
+  const { x, y } = offsetOf(inner, outer);
+  return Math.abs(x) < outer.width / 2 && Math.abs(y) < outer.height / 2;
 }
 
 /** Negative where the two overlap. */

@@ -12,13 +12,15 @@ const SPACING: Repair[] = [
 /** What PP-OCR and Tesseract make of Thai currency words and units. */
 const THAI: Repair[] = [
   [/(?<![A-Za-z\d])B(?=\d[\d.,]+(?![\w.,]))|(?<=^|\d ?)B$/g, '฿'],
-  [/(?<=^|\d ?)[uUJ][nNia1]?[nN]\b/g, 'บาท'],
+  [/(?<=^|\d ?)[uUJ](?:[nNia1]?[nN]|m)\b|(?<=[\d๐-๙] ?)[ก-๎]บาท/g, 'บาท'],
   [/(?<=[\d/] ?)(?:nn\b|[ภถ]ก(?=\.))/g, 'กก'],
   [/(?<=\d ?)(?:[uvw]a\b|(?:[บน]ล|มอ)(?![ก-๎]))/g, 'มล'],
-  [/(?<=\d ?)n[sS][uU]\b/g, 'กรัม'],
+  [/(?<=\d ?)(?:n[sS][uU]\b|[กค]ร[ัิ][บน])/g, 'กรัม'],
   [/(?<=\d ?)n\./g, 'ก.'],
-  [/(?<=\d ?)a[nc]s\b/g, 'ลิตร'],
+  [/(?<=\d ?)(?:a[nc]s\b|ส[ิีู]?ตร(?![ก-๎]))/g, 'ลิตร'],
   [/(?<=\.\d\d ?)U$/g, 'V'],
+  [/^\d(?=[ก-ฮเ-ไ])/g, '$& '],
+  [/^\d{2,}\.$/g, '$&-'],
 ];
 
 export const repaired = (text: string, isThai: boolean): string =>

@@ -1,8 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { blobsOf, type Run } from './blobs';
-import type { TextEngine } from './engine';
-import type { Crop } from './lines';
+import type { Crop, TextEngine } from './engine';
 import { aspectOf, type Bounds } from './regions';
 
 /** One connected piece of ink. */

@@ -1,31 +1,29 @@
-import { chunk } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import type { Region, TextEngine } from '../engine';
 import { AS_TAKEN } from '../levels';
 import { aspectOf, partOf } from '../regions';
 
-const SAMPLE = { width: 128, height: 4 };
+const ROWS = 10;
+const MOST_COLUMNS = 256;
+/** The change of grey that plain paper stays under. */
+const NOISE = 4;
 
-const product = (one: number[], other: number[]) =>
-  sumBy(one, (value, index) => value * other[index]);
-
-/** Bars have the same edges at every height, which letters do not. */
+/** Whether a band has edges all along it, and hardly any across. */
 async function isStriped(engine: TextEngine, region: Region) {
-  const greys = await engine.sample({ region, ...SAMPLE, ...AS_TAKEN });
-  const [first, ...others] = chunk(greys, SAMPLE.width).map(row =>
-    row.slice(1).map((grey, index) => grey - row[index]),
-  );
-  const strong = first.filter(
-    edge => edge ** 2 > Math.max(9, product(first, first) / SAMPLE.width / 10),
-  );
-  return (
-    strong.length > SAMPLE.width * 0.4 &&
-    others.every(
-      edges =>
-        product(first, edges) >
-        0.5 * Math.sqrt(product(first, first) * product(edges, edges)),
-    )
-  );
+  const width = Math.min(Math.round(ROWS * aspectOf(region)), MOST_COLUMNS);
+  const greys = await engine.sample({
+    region,
+    width,
+    height: ROWS,
+    ...AS_TAKEN,
+  });
+  let [along, across, edges] = [0, 0, 0];
+  for (let index = width; index < greys.length; index++) {
+    const change = Math.abs(greys[index] - greys[index - 1]);
+    along += change;
+    across += Math.abs(greys[index] - greys[index - width]);
+    edges += change > NOISE ? 1 : 0;
+  }
+  return across < 0.22 * along && edges > greys.length / 2;
 }
 
 /** Whether a region is a barcode, or the number under one. */
@@ -33,12 +31,13 @@ export async function isBarcode(
   engine: TextEngine,
   region: Region,
 ): Promise<boolean> {
-  const above = partOf(region, {
-    top: -1.2 * region.height,
-    bottom: -0.45 * region.height,
-  });
+  const bandAt = (middle: number) =>
+    partOf(region, {
+      top: (middle - 0.3) * region.height,
+      bottom: (middle + 0.3) * region.height,
+    });
   return (
     aspectOf(region) > 3 &&
-    ((await isStriped(engine, above)) || isStriped(engine, region))
+    ((await isStriped(engine, bandAt(0))) || isStriped(engine, bandAt(-0.8)))
   );
 }

@@ -1,15 +1,18 @@
 import { orderBy } from 'es-toolkit/array';
 import type { Region } from '../engine';
 import { meanScore, SURE } from '../glyphs';
-import { cropOf, readAgain, readRegion, type Line } from '../lines';
+import { cropOf, readAgain, readCrop, readRegion, type Line } from '../lines';
 import { aspectOf, holds, partOf } from '../regions';
 import type { Scan } from '../scan';
 import { withSigns } from '../signs';
-import { isFigure, isSize } from './relevance';
+import { strokesIn } from '../strokes';
+import { isFigure, isSize } from './kinds';
 import { readSmallCents } from './smallCents';
 
 const LONE_CENTS = /^[.,]?\d\d$/;
-const LIKE_A_SIZE = /[\dO].{0,2}(?:g|G|ml|ML)\b|^\d\d ?[89]$|\b\d\.\d1$/;
+/** A unit after something that is no number, or digits that end in a unit's twin. */
+const MISREAD_SIZE =
+  /(?:^[0Oo]+ ?|\d[a-z]\d+|[a-z] )(?:[gG]|ml?)\b|\b\d{2,3} ?[89]$|\b\d\.\d1$|\dm$/;
 
 /** Where the large digits before raised cents would stand. */
 const beforeCents = (cents: Region) =>
@@ -39,9 +42,14 @@ async function readPrice(scan: Scan, region: Region) {
 }
 
 async function readWording(scan: Scan, region: Region, wantsSize: boolean) {
-  const first = await readRegion(scan, region);
+  const crop = await cropOf(scan, region);
+  // A step for each stroke is the least that reads well. Blur hides strokes.
+  const steps =
+    3 +
+    Math.max(1.15 * (await strokesIn(scan.engine, crop)), 3 * aspectOf(region));
+  const first = await readCrop(scan, crop, steps);
   const isDoubtfulSize =
-    wantsSize && LIKE_A_SIZE.test(first.text) && !isSize(first);
+    wantsSize && MISREAD_SIZE.test(first.text) && !isSize(first);
   const line = isDoubtfulSize ? await readAgain(scan, first) : first;
   return /\d[.,]\d|^.{0,4}$/.test(line.text) ? withSigns(scan, line) : line;
 }

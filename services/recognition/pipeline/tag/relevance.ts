@@ -1,75 +1,73 @@
+import { maxBy } from 'es-toolkit/array';
 import type { Region } from '../engine';
-import { meanScore } from '../glyphs';
 import type { Line } from '../lines';
-import { aspectOf, gapBetween, holds } from '../regions';
+import { aspectOf, gapBetween, holds, offsetOf } from '../regions';
 import { suggestsThai } from '../thai/script';
+import { isFigure, isSize, isWording, showsPrice } from './kinds';
 
-const AMOUNT = /\d[.,](\d\d|-)/;
-const SIZE = /\b[1-9][\d.,]* ?(k?g|[mc]?l|oz|lb)\b/i;
-
-export const isFigure = ({ text, region }: Line): boolean =>
-  /\d/.test(text) && !/\d{6}/.test(text) && aspectOf(region) < 5;
-
-export const isWording = ({ text, glyphs }: Line): boolean =>
-  /[A-Za-z]{4}/.test(text) && meanScore(glyphs) > 0.85;
-
-export const isSize = ({ text }: Line): boolean =>
-  SIZE.test(text) && !AMOUNT.test(text);
-
-/** Whether the lines, tallest first, hold what looks like the tag's price. */
-export function showsPrice(lines: Line[]): boolean {
-  const wording =
-    lines.find(line => line.text && !isFigure(line))?.region.height ?? 0;
-  return lines.some(line =>
-    AMOUNT.test(line.text) || (/[$£€฿¢]/.test(line.text) && isFigure(line))
-      ? line.region.height > 0.7 * wording
-      : isFigure(line) &&
-        line.confidence > 0.8 &&
-        line.region.height > 1.5 * wording,
-  );
-}
+/** Wording shorter than this may be a heading like SALE, and not the name. */
+const SHORTEST_NAME = 8;
 
 /** Whether a region is a line that has been read, or a price's small cents. */
 export const isCovered = (region: Region, lines: Line[]): boolean =>
-  aspectOf(region) > 1.15 &&
-  lines.some(
-    line =>
-      line.text !== '' &&
-      holds(line.region, region) &&
-      region.height > 0.35 * line.region.height &&
-      region.height < 1.5 * line.region.height &&
-      region.width < 1.3 * line.region.width,
-  );
+  lines.some(({ text, region: read }) => {
+    const height = region.height / read.height;
+    const least = /\.\d\d/.test(text) && aspectOf(region) > 1.15 ? 0.35 : 0.7;
+    return (
+      holds(read, region) &&
+      height > least &&
+      height < 1.5 &&
+      region.width < 1.3 * read.width
+    );
+  });
 
-/** The lines worth trying as Thai: those no smaller than any clear Latin. */
+/** The lines worth trying as Thai: those about as large as any clear Latin. */
 export function thaiProbes(lines: Line[]): Line[] {
   const latin = lines.find(line => isWording(line) && !suggestsThai(line));
   const least = 0.85 * (latin?.region.height ?? 0);
   return lines
-    .filter(line => line.region.height > least && suggestsThai(line))
+    .filter(
+      line =>
+        line.region.height > least &&
+        (!latin || /[A-Za-z].*[A-Za-z]/.test(line.text)) &&
+        suggestsThai(line),
+    )
     .slice(0, 3);
 }
 
-/** Whether a region could still matter, given the taller lines read so far. */
+/** Whether a region could still matter, given the lines read so far. */
 export function matters(region: Region, lines: Line[]): boolean {
-  if (isCovered(region, lines)) {
-    return false;
-  }
-  const price = lines.find(isFigure)?.region;
-  const wording = lines.filter(isWording).map(line => line.region);
-  if (!price || wording.length === 0) {
+  const wording = lines.filter(isWording);
+  const price = lines.find(isFigure);
+  const name = maxBy(wording, line => line.region.width * line.region.height);
+  if (!price || !name) {
     return true;
   }
-  const isNear = (other: Region, reach: number) =>
-    gapBetween(other, region) < reach * other.height;
-  const mayNameIt = region.height > 0.8 * wording[0].height;
+  const isNear = (line: Line, reach: number) =>
+    gapBetween(line.region, region) < reach * line.region.height;
+  const height = region.height / name.region.height;
+  const aspect = aspectOf(region);
+  const drop = offsetOf(region, price.region).y / price.region.height;
+  const lacksSize = !lines.some(isSize);
+
+  const mayBePrice = showsPrice(lines)
+    ? height > 1 && region.height > 0.5 * price.region.height
+    : height > 0.7;
+  const mayBeName =
+    name.text.length < SHORTEST_NAME
+      ? aspect > 3 && height > 0.4
+      : height > 0.75 &&
+        aspect > 1.8 &&
+        (isNear(name, 0.3) ||
+          (drop < 0.5 && region.width > 0.8 * name.region.width));
+  const mayBeSize =
+    lacksSize &&
+    aspect > 0.9 &&
+    (wording.some(line => isNear(line, 0.5)) || (aspect < 4 && height > 0.55));
   const mayQualifyPrice =
     isNear(price, 0.5) &&
-    region.height > 0.2 * price.height &&
-    aspectOf(region) < 8;
-  const mayBeSize =
-    !lines.some(isSize) &&
-    (aspectOf(region) < 0 ||
-      wording.slice(0, 3).some(line => isNear(line, 0.8)));
-  return mayNameIt || mayQualifyPrice || mayBeSize;
+    region.height > 0.2 * price.region.height &&
+    aspect < 7 &&
+    (drop < 0.5 || height > 0.9);
+  return mayBePrice || mayBeName || mayBeSize || mayQualifyPrice;
 }

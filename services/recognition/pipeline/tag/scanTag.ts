@@ -5,21 +5,23 @@ import { findRegions, scaleFor } from '../findRegions';
 import { finish } from '../finish';
 import { AS_TAKEN } from '../levels';
 import type { Line } from '../lines';
-import { isUpsideDown } from '../orientation';
+import { isUpright, isUpsideDown } from '../orientation';
 import {
-  aspectOf,
   cornersOf,
   meanAxis,
+  offsetOf,
   regionAround,
   upsideDown,
 } from '../regions';
 import { stageOf, type Scan } from '../scan';
+import { showsThai } from '../thai/script';
 import { isBarcode } from './barcodes';
+import { showsPrice } from './kinds';
 import { withRegion } from './readTagLine';
-import { isCovered, matters, showsPrice, thaiProbes } from './relevance';
+import { isCovered, matters, thaiProbes } from './relevance';
 
 /** The pixels that the detector gets. Its time goes by them. */
-const FIRST_LOOK = 110_000;
+const FIRST_LOOK = 100_000;
 /** The detector misses very large digits unless it sees them small. */
 const FAR_LOOK = 25_000;
 /** Brings out an unlit electronic display. */
@@ -28,6 +30,8 @@ const BRIGHTENED: Levels = { ink: 0, paper: 80 };
 const STEEP = 0.35;
 /** Lines of fewer pixels than this cannot be read. */
 const LEAST_HEIGHT = 8;
+/** The letters that show a tag to be in Thai. */
+const THAI_LETTERS = 4;
 
 async function tallestFirst(...look: Parameters<typeof findRegions>) {
   const regions = await findRegions(...look);
@@ -35,30 +39,49 @@ async function tallestFirst(...look: Parameters<typeof findRegions>) {
   return orderBy(legible, ['height'], ['desc']);
 }
 
-/** The photo turned so that its print is upright, and the regions in it. */
-async function findUpright(scan: Scan, photo: Region) {
+/** The photo turned so that its print is level, and the regions in it. */
+async function findLevel({ engine }: Scan, photo: Region) {
   const scale = scaleFor(photo, FIRST_LOOK);
-  let area = photo;
-  let regions = await tallestFirst(scan.engine, area, scale);
-  if (Math.abs(meanAxis(regions)) > STEEP) {
-    area = regionAround(cornersOf(photo), meanAxis(regions));
-    regions = await tallestFirst(scan.engine, area, scale);
+  const regions = await tallestFirst(engine, photo, scale);
+  const angle = meanAxis(regions);
+  if (Math.abs(angle) < STEEP) {
+    return { area: photo, regions };
   }
-  const sample = regions.filter(region => aspectOf(region) > 3).slice(0, 4);
-  return (await isUpsideDown(scan, sample))
-    ? { area: upsideDown(area), regions: regions.map(upsideDown) }
-    : { area, regions };
+  const area = regionAround(cornersOf(photo), angle);
+  return { area, regions: await tallestFirst(engine, area, scale) };
+}
+
+async function readWhatMatters(scan: Scan, area: Region, found: Region[]) {
+  // Tags put what matters large and high up, and their small print at the foot.
+  const rank = (region: Region) =>
+    region.height * (1 - offsetOf(region, area).y / area.height);
+  const regions = orderBy(found, [rank], ['desc']);
+  let lines: Line[] = [];
+  for (const [index, region] of regions.entries()) {
+    scan.report(index / regions.length);
+    if (
+      !isCovered(region, lines) &&
+      matters(region, lines) &&
+      !(await isBarcode(scan.engine, region))
+    ) {
+      lines = await withRegion(scan, lines, region);
+    }
+  }
+  return lines;
 }
 
 /** Reads a tag from its largest print down, as far as the print matters. */
 export async function scanTag(scan: Scan, photo: Region): Promise<TextLine[]> {
-  const { area, regions } = await findUpright(scan, photo);
-  let lines: Line[] = [];
-  for (const [index, region] of regions.entries()) {
-    stageOf(scan, 0.3, 0.8).report(index / regions.length);
-    if (matters(region, lines) && !(await isBarcode(scan.engine, region))) {
-      lines = await withRegion(scan, lines, region);
-    }
+  let { area, regions } = await findLevel(scan, photo);
+  let lines = await readWhatMatters(stageOf(scan, 0.3, 0.7), area, regions);
+  const sample = orderBy(regions, ['width'], ['desc']).slice(0, 4);
+  if (!lines.some(isUpright) && (await isUpsideDown(scan, sample))) {
+    area = upsideDown(area);
+    lines = await readWhatMatters(
+      stageOf(scan, 0.7, 0.8),
+      area,
+      regions.map(upsideDown),
+    );
   }
   for (const levels of [AS_TAKEN, BRIGHTENED]) {
     if (!showsPrice(lines)) {
@@ -75,5 +98,6 @@ export async function scanTag(scan: Scan, photo: Region): Promise<TextLine[]> {
       }
     }
   }
-  return finish(stageOf(scan, 0.8, 1), lines, thaiProbes(lines));
+  const hasThai = await showsThai(scan, thaiProbes(lines), THAI_LETTERS);
+  return finish(stageOf(scan, 0.8, 1), lines, hasThai);
 }

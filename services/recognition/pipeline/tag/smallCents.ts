@@ -1,65 +1,29 @@
-import { minBy } from 'es-toolkit/array';
+import type { Crop } from '../engine';
 import { inked, textOf, type Glyph } from '../glyphs';
-import { lineOf, readCrop, type Crop, type Line } from '../lines';
+import { lineOf, readCrop, type Line } from '../lines';
 import { grown, partOf, type Bounds } from '../regions';
 import type { Scan } from '../scan';
 import { heightOf, shapesIn } from '../shapes';
 import { withSigns } from '../signs';
+import { around, splitPrice } from './splitPrice';
 
+const WHOLE = /^.*\d(?=\W*$)/;
+const CENTS = /^\D?\d\d\D?$/;
 const POINT: Glyph = { text: '.', score: 1, at: 0.5, candidates: [] };
 
-const around = (shapes: Bounds[]): Bounds => ({
-  left: Math.min(...shapes.map(shape => shape.left)),
-  top: Math.min(...shapes.map(shape => shape.top)),
-  right: Math.max(...shapes.map(shape => shape.right)),
-  bottom: Math.max(...shapes.map(shape => shape.bottom)),
-});
-
-/** `first`, and the shapes of its size that follow it closely on its level. */
-function rowFrom(first: Bounds, shapes: Bounds[]) {
-  const height = heightOf(first);
-  const row = [first];
-  for (const shape of shapes.filter(({ left }) => left > first.left)) {
-    const last = row[row.length - 1];
-    if (
-      shape.left - last.right < 0.7 * height &&
-      Math.abs(shape.top - last.top) < 0.25 * height &&
-      Math.abs(heightOf(shape) - heightOf(last)) < 0.17 * height
-    ) {
-      row.push(shape);
+async function findParts({ engine }: Scan, { region, levels }: Crop) {
+  const window = grown(region, region.height * 0.9, region.height * 0.2);
+  // Thinner ink frees digits that touch, and thicker ink joins a display's bars.
+  for (const thicker of [0, -0.2, 0.2]) {
+    const shift = (levels.paper - levels.ink) * thicker;
+    const shifted = { ink: levels.ink + shift, paper: levels.paper + shift };
+    const shapes = await shapesIn(engine, { region: window, levels: shifted });
+    const parts = splitPrice(shapes, region.width);
+    if (parts) {
+      return parts;
     }
   }
-  return row;
-}
-
-/** Finds large digits that start before `right`, and smaller ones after them. */
-function splitPrice(shapes: Bounds[], halfWidth: number) {
-  const own = shapes.filter(
-    ({ left, right }) => right > -halfWidth && left < halfWidth,
-  );
-  const height = Math.max(...own.map(heightOf));
-  const first = own.find(shape => heightOf(shape) > 0.85 * height);
-  if (!first) {
-    return null;
-  }
-  const whole = around([
-    ...rowFrom(first, shapes),
-    ...own.filter(shape => heightOf(shape) > 0.85 * height),
-  ]);
-  const rows = shapes
-    .filter(
-      shape =>
-        heightOf(shape) > 0.25 * height &&
-        heightOf(shape) < 0.83 * height &&
-        shape.top > whole.top - 0.25 * height &&
-        shape.bottom < whole.bottom + 0.15 * height &&
-        shape.left > whole.right - 0.15 * height &&
-        shape.left < whole.right + 0.6 * height,
-    )
-    .map(shape => around(rowFrom(shape, shapes)))
-    .filter(row => row.right - row.left > 0.7 * heightOf(row));
-  const cents = minBy(rows, row => row.top + row.left / 2);
-  return cents ? { whole, cents } : null;
+  return null;
 }
 
 /**
@@ -68,55 +32,46 @@ function splitPrice(shapes: Bounds[], halfWidth: number) {
  */
 export async function readSmallCents(
   scan: Scan,
-  { region, levels }: Crop,
+  crop: Crop,
 ): Promise<Line | null> {
-  const window = grown(region, region.height * 0.9, region.height * 0.2);
-  // Thinner ink frees digits that touch, and thicker ink joins a display's bars.
-  const split = async (thicker: number) => {
-    const shift = (levels.paper - levels.ink) * thicker;
-    const crop = {
-      region: window,
-      levels: { ink: levels.ink + shift, paper: levels.paper + shift },
-    };
-    return splitPrice(await shapesIn(scan.engine, crop), region.width / 2);
-  };
-  const parts = (await split(0)) ?? (await split(-0.2)) ?? (await split(0.2));
+  const parts = await findParts(scan, crop);
   if (!parts) {
     return null;
   }
   const cropAt = (bounds: Bounds) => ({
     region: grown(
-      partOf(region, bounds),
+      partOf(crop.region, bounds),
       heightOf(bounds) * 0.1,
       heightOf(bounds) * 0.15,
     ),
-    levels,
+    levels: crop.levels,
   });
-  const read = async (bounds: Bounds) => {
+  async function read(bounds: Bounds, pattern: RegExp) {
     const line = await withSigns(scan, await readCrop(scan, cropAt(bounds)));
-    return inked(line.glyphs);
-  };
-  const cents = (await read(parts.cents)).map(g => ({
-    ...g,
-    text: g.text.replace(/o/i, '0'),
-  }));
-  if (!/^\D?\d\d\D?$/.test(textOf(cents))) {
-    return null;
+    const glyphs = inked(line.glyphs).map(glyph => ({
+      ...glyph,
+      text: glyph.text.replace(/o/i, '0'),
+    }));
+    const match = pattern.exec(textOf(glyphs));
+    return match && glyphs.slice(0, match[0].length);
   }
+
+  // A small currency sign may stand before the large digits.
   const left = Math.min(
     parts.whole.left,
-    heightOf(parts.whole) * 0.1 - region.width / 2,
+    heightOf(parts.whole) * 0.1 - crop.region.width / 2,
   );
-  const whole = await read({ ...parts.whole, left });
-  const end = textOf(whole).search(/\d\W*$/) + 1;
-  const digits = cents.filter(({ text }) => /\d/.test(text));
-  const sign = cents.filter(({ text }) => /[€£฿]/.test(text));
-  return end === 0
-    ? null
-    : lineOf(cropAt({ ...around([parts.whole, parts.cents]), left }), [
-        ...whole.slice(0, end),
-        POINT,
-        ...digits,
-        ...sign,
-      ]);
+  const signed = { ...parts.whole, left };
+  const cents = await read(parts.cents, CENTS);
+  const whole =
+    cents && ((await read(signed, WHOLE)) ?? (await read(parts.whole, WHOLE)));
+  return (
+    whole &&
+    lineOf(cropAt(around([signed, parts.cents])), [
+      ...whole,
+      POINT,
+      ...cents.filter(({ text }) => /\d/.test(text)),
+      ...cents.filter(({ text }) => /[€£฿]/.test(text)),
+    ])
+  );
 }

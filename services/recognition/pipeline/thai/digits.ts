@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import type { Crop } from '../lines';
+import type { Crop } from '../engine';
 import { grown } from '../regions';
 import type { Scan } from '../scan';
 import { heightOf, shapesIn, type Shape } from '../shapes';
@@ -8,8 +8,10 @@ import { closestStencil } from '../stencils';
 
 const DIGITS = '๐๑๒๓๔๕๖๗๘๙';
 
-const isNumber = (word: string) =>
-  2 * (word.match(/[๐-๙]/g)?.length ?? 0) >= word.length;
+/** Half of it is Thai digits, or it is a scrap where only a price could stand. */
+const isNumber = (word: string, index: number, words: string[]) =>
+  (word.match(/[๐-๙]/g) ?? []).length >= Math.max(1, word.length / 2) ||
+  (words[index + 1] === 'บาท' && word.length < 4 && /[^\d.-]/.test(word));
 
 /** Parts shapes at their widest gaps. */
 function intoWords(shapes: Shape[], count: number) {
@@ -57,7 +59,10 @@ export async function withThaiDigits(
   const inked = intoWords(shapes, words.length);
   return words
     .map((word, index) =>
-      isNumber(word) && inked[index] ? spell(inked[index]) : word,
+      isNumber(word, index, words) &&
+      Math.abs(inked[index]?.length - word.length) <= 2
+        ? spell(inked[index])
+        : word,
     )
     .join(' ');
 }

@@ -3,10 +3,12 @@ import type { Line } from '../lines';
 import { aspectOf, grown, partOf } from '../regions';
 import type { Scan } from '../scan';
 import { withThaiDigits } from './digits';
-import { latinParts } from './script';
-import { holdsKnownWords } from './spelling';
+import { latinParts, suggestsThai } from './script';
+import { knownLetters } from './spelling';
 import { readViews } from './views';
 
+/** Two letters, a unit of one, or a number in Thai digits. */
+const THAI_WORDING = /[ก-๎]{2}|\d ?[กลบ]\.?$|^[๐-๙.,/: ]+$/;
 /** Digits that only Tesseract or the stencils saw are always to be checked. */
 const UNCONFIRMED = 0.7;
 
@@ -52,11 +54,12 @@ export async function asThai(scan: Scan, line: Line): Promise<Line> {
     ? await withThaiDigits(scan, line, whole.text)
     : await readBetween(scan, line, parts);
 
-  const isThai =
-    holdsKnownWords(text) ||
-    (/[ก-๎]{2}|\d ?[กลบ]\.?$|^[๐-๙.,/: ]+$/.test(text) &&
-      whole.confidence > meanScore(line.glyphs) - 0.2);
-  if (!isThai) {
+  const outdoesLatin =
+    suggestsThai(line) && whole.confidence > meanScore(line.glyphs) - 0.2;
+  if (
+    knownLetters(text, 3) === 0 &&
+    !(THAI_WORDING.test(text) && outdoesLatin)
+  ) {
     return line;
   }
   const isConfirmed = numbersIn(text).every(number =>

@@ -1,12 +1,13 @@
+import { difference } from 'es-toolkit/array';
 import { meanScore, SURE, textOf, type Glyph } from '../glyphs';
 import type { Line } from '../lines';
 import { aspectOf } from '../regions';
 import type { Scan } from '../scan';
-import { holdsKnownWords } from './spelling';
+import { knownLetters, respelt } from './spelling';
 import { readView } from './views';
 
 const NUMBER =
-  /(?<![\d.,])(?:\bB|[฿@])?(?!00)\d[\d.,/:-]*\d(?:\.-| ?(?:k?g|ml|L)\b|[NV]\b)?|^[1-9](?= )/;
+  /(?<![\d.,])(?:\bB|[฿@])?(?!00)\d[\d.,/:-]*\d(?:\.-| ?(?:k?g|ml|L)\b|[NV]\b)?|^[1-9](?= |$)/;
 const WORD = /(?:\d-)?[A-Za-z]{3,}/;
 const LATIN_PART = new RegExp(`${NUMBER.source}|${WORD.source}`, 'g');
 
@@ -14,14 +15,26 @@ const LATIN_PART = new RegExp(`${NUMBER.source}|${WORD.source}`, 'g');
 const LOOKALIKES = /[unwvajsiohmUNWJ]/g;
 
 const looksThai = (word: string) =>
-  /[unwv]/i.test(word) &&
   (word.match(LOOKALIKES) ?? []).length > 0.7 * word.length;
+
+function scoreNeeded(part: string) {
+  if (looksThai(part)) {
+    return /u.*u/i.test(part) ? Infinity : 0.99;
+  }
+  return /[a-z]{5}/.test(part) ? 0.82 : 0.92;
+}
 
 /** The numbers and Latin words that PP-OCR is sure of. */
 export const latinParts = ({ glyphs, text }: Line): Glyph[][] =>
   [...text.matchAll(LATIN_PART)]
     .map(({ 0: part, index }) => glyphs.slice(index, index + part.length))
-    .filter(part => meanScore(part) > (looksThai(textOf(part)) ? 0.99 : 0.92));
+    .filter(part => meanScore(part) > scoreNeeded(textOf(part)));
+
+const wordsIn = (glyphs: Glyph[]): string[] =>
+  textOf(glyphs).match(/[A-Za-z]+/g) ?? [];
+
+const otherWords = (line: Line) =>
+  wordsIn(difference(line.glyphs, latinParts(line).flat()));
 
 /** Whether PP-OCR's reading of a line leaves room for Thai in it. */
 export function mayBeThai(line: Line): boolean {
@@ -30,9 +43,7 @@ export function mayBeThai(line: Line): boolean {
   const hasUnreadStretch = places.some(
     (at, index) => (places[index + 1] - at) * aspectOf(region) > 1.2,
   );
-  const latin = new Set(latinParts(line).flat());
-  const rest = textOf(glyphs.filter(glyph => !latin.has(glyph)));
-  const hasOddWord = (rest.match(/[A-Za-z]+/g) ?? []).some(
+  const hasOddWord = otherWords(line).some(
     word => word.length > 2 || looksThai(word),
   );
   return (
@@ -44,21 +55,35 @@ export function mayBeThai(line: Line): boolean {
 
 /** Whether a line is worth asking Tesseract about before any Thai is known of. */
 export function suggestsThai(line: Line): boolean {
-  const countLetters = (text: string) => text.replace(/[^A-Za-z]/g, '').length;
-  const latin = countLetters(textOf(latinParts(line).flat()));
-  return countLetters(line.text) > Math.max(1, 2.5 * latin) && mayBeThai(line);
+  const latin = wordsIn(latinParts(line).flat()).join('');
+  const others = otherWords(line);
+  return (
+    mayBeThai(line) &&
+    (others.join('').length >= 1.5 * latin.length ||
+      others.filter(looksThai).join('').length > 2)
+  );
 }
 
-/** Whether Tesseract finds Thai in any of the lines, and not only nonsense. */
-export async function showsThai(scan: Scan, lines: Line[]): Promise<boolean> {
+/**
+ * Whether the lines hold this many letters of real Thai. Tesseract also makes
+ * Thai of Latin print, with fair confidence, but seldom whole words.
+ */
+export async function showsThai(
+  scan: Scan,
+  lines: Line[],
+  letters: number,
+): Promise<boolean> {
+  let found = 0;
   for (const line of lines) {
     const { text, confidence } = await readView(scan, line);
-    const isClean =
-      /^[ก-๎\d .]+$/.test(text) && new Set(text.match(/[ก-ฮ]/g)).size >= 4;
-    if (
-      (confidence > 0.6 && holdsKnownWords(text)) ||
-      (confidence > 0.85 && isClean)
-    ) {
+    const consonants = new Set(
+      /^[ก-๎\d .]+$/.test(text) ? text.match(/[ก-ฮ]/g) : [],
+    );
+    found += Math.max(
+      confidence > 0.3 ? knownLetters(respelt(text).text, 4) : 0,
+      confidence > 0.85 && consonants.size > 2 ? consonants.size : 0,
+    );
+    if (found >= letters || text.includes('บาท')) {
       return true;
     }
   }

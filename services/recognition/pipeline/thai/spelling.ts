@@ -1,5 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { memoize } from 'es-toolkit/function';
 import { WORDS } from './words';
 
 /** Letters that differ by a notch or a loop, which small print loses. */
@@ -19,73 +18,91 @@ const ALIKE = [
   'าำ',
 ];
 
-const COST = { unknown: 0.4, word: 0.15, letter: 1, marks: 0.6 };
+/** So that a long word may have a letter mended, and a short one a mark. */
+const COST = {
+  word: 0.2,
+  knownLetter: -0.4,
+  wrongLetter: 0.85,
+  wrongMarks: 0.55,
+  extraLetter: 0.65,
+};
 
 /** Each letter with the marks above and below it. */
 const clustersOf = (text: string): string[] =>
   text.match(/\P{M}\p{M}*/gu) ?? [];
 
-const likeness = (letter: string) => [
-  ...new Set(letter + ALIKE.filter(group => group.includes(letter)).join('')),
-];
+const likenessesOf = memoize(
+  (letter: string) =>
+    letter + ALIKE.filter(group => group.includes(letter)).join(''),
+);
 
-const BY_INITIAL = groupBy(WORDS.map(clustersOf), word => word[0][0]);
+/** The words that start with a letter, or with one like it. */
+const wordsLike = memoize((letter: string) =>
+  WORDS.filter(word => likenessesOf(letter).includes(word[0])).map(clustersOf),
+);
 
 interface Spelling {
   text: string;
   cost: number;
 }
 
-/** The cheapest way to see a text as known words and unknown letters. */
-export function respelt(text: string): Spelling {
-  const clusters = clustersOf(text);
-  const alike = clusters.map(cluster => likeness(cluster[0]));
-  function costAt(index: number, meant: string) {
-    if (!alike[index]?.includes(meant[0])) {
-      return Infinity;
+/** The cost of reading a word at `start`, and where it would end. */
+function fit(word: string[], clusters: string[], start: number) {
+  let cost = COST.word + COST.knownLetter * word.length;
+  let end = start;
+  for (const meant of word) {
+    const [letter] = meant;
+    if (!likenessesOf(clusters[end]?.[0] ?? ' ').includes(letter)) {
+      return null;
     }
-    const read = clusters[index];
-    return (
-      (read[0] === meant[0] ? 0 : read[0] === 'า' ? COST.marks : COST.letter) +
-      (read.slice(1) === meant.slice(1) ? 0 : COST.marks)
-    );
-  }
-
-  const best: Spelling[] = [];
-  best[clusters.length] = { text: '', cost: 0 };
-  for (let start = clusters.length - 1; start >= 0; start--) {
-    const offer = (word: string[], ownCost: number) => {
-      const rest = best[start + word.length];
-      if (rest && ownCost + rest.cost < (best[start]?.cost ?? Infinity)) {
-        best[start] = {
-          text: word.join('') + rest.text,
-          cost: ownCost + rest.cost,
-        };
-      }
-    };
-    offer([clusters[start]], 0);
-    for (const word of alike[start].flatMap(
-      letter => BY_INITIAL[letter] ?? [],
-    )) {
-      offer(
-        word,
-        COST.word -
-          COST.unknown * word.length +
-          sumBy(word, (meant, at) => costAt(start + at, meant)),
-      );
+    // Between two likely letters, Tesseract often writes both.
+    if (clusters[end][0] !== letter && clusters[end + 1]?.[0] === letter) {
+      cost += COST.extraLetter;
+      end++;
     }
+    const read = clusters[end++];
+    const letterCost = 'ไใโ'.includes(letter)
+      ? COST.wrongMarks
+      : COST.wrongLetter;
+    cost += read[0] === letter ? 0 : letterCost;
+    cost += read.slice(1) === meant.slice(1) ? 0 : COST.wrongMarks;
   }
-  return best[0];
+  return { cost, end };
 }
 
-const LONGER_WORD = new RegExp(
-  WORDS.filter(word => word.length > 2)
-    .sort((a, b) => b.length - a.length)
-    .join('|'),
+/** Mends the known words in a text, by the cheapest way to read it. */
+export function respelt(text: string): Spelling {
+  const clusters = clustersOf(text);
+  const from: Spelling[] = [];
+  from[clusters.length] = { text: '', cost: 0 };
+  for (let start = clusters.length - 1; start >= 0; start--) {
+    from[start] = {
+      ...from[start + 1],
+      text: clusters[start] + from[start + 1].text,
+    };
+    for (const word of wordsLike(clusters[start][0])) {
+      const match = fit(word, clusters, start);
+      if (match && match.cost + from[match.end].cost < from[start].cost) {
+        const rest = from[match.end];
+        from[start] = {
+          text: word.join('') + rest.text,
+          cost: match.cost + rest.cost,
+        };
+      }
+    }
+  }
+  return from[0];
+}
+
+const KNOWN_WORD = new RegExp(
+  [...WORDS].sort((a, b) => b.length - a.length).join('|'),
   'g',
 );
 
-/** Whether known words make up more of a text than chance would give. */
-export const holdsKnownWords = (text: string): boolean =>
-  (text.match(LONGER_WORD) ?? []).join('').length >
-  text.replace(/[\d\s.,]/g, '').length / 3;
+/** The letters in a text's known words, or 0 if chance could give as many. */
+export function knownLetters(text: string, shortest: number): number {
+  const known = (text.match(KNOWN_WORD) ?? [])
+    .filter(word => word.length >= shortest)
+    .join('').length;
+  return known > text.replace(/[\d\s.,]/g, '').length / 3 ? known : 0;
+}

@@ -1,9 +1,8 @@
 import { minBy } from 'es-toolkit/array';
 import { clamp, meanBy } from 'es-toolkit/math';
 import { distance } from 'fastest-levenshtein';
-import type { Reading } from '../engine';
+import type { Crop, Reading } from '../engine';
 import { softened } from '../levels';
-import type { Crop } from '../lines';
 import { aspectOf, grown } from '../regions';
 import type { Scan } from '../scan';
 import { respelt } from './spelling';
@@ -15,15 +14,19 @@ const VIEWS = [
   { margin: 0.15, stretch: 1.1 },
   { margin: 0.28, stretch: 1.2 },
   { margin: 0.1, stretch: 0.92 },
+  { margin: 0.32, stretch: 1.05 },
+  { margin: 0.2, stretch: 1.3 },
 ];
 
 const tidied = (text: string) =>
   text
     .replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1ำ')
     .replace(/([\u0e48-\u0e4b])[\u0e48-\u0e4b]+/g, '$1')
-    .replace(/(?<=\d๐*)๐/g, '0')
+    // Tesseract drops the ring of ำ under a tone mark.
+    .replace(/(?<!ห)น้า/g, 'น้ำ')
+    .replace(/(?<=(?:\d|(?<![๐-๙.,/:]))๐*)๐(?!๐*[.,]?[๑-๙])/g, '0')
     // Specks at the ends come back as punctuation.
-    .replace(/^[^\p{L}\p{N}(@]+|[^\p{L}\p{M}\p{N}).%]+$/gu, '')
+    .replace(/^(?:[ฯๆ]|[^\p{L}\p{N}(@])+|[^\p{L}\p{M}\p{N}).%]+$/gu, '')
     .replace(/(?<=[ก-๎]{4}|\.)\.+$/, '');
 
 /** Reads a crop with Tesseract. */
@@ -62,6 +65,6 @@ export async function readViews(scan: Scan, crop: Crop): Promise<Reading> {
   return minBy(
     readings,
     ({ text, cost }) =>
-      1 * cost + meanBy(readings, other => distance(text, other.text)),
+      2 * cost + meanBy(readings, other => distance(text, other.text)),
   )!;
 }
