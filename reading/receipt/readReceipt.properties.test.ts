@@ -171,10 +171,11 @@ test('any lines give items that the form can take', () => {
   );
 });
 
+const { flatten } = cells;
+const { readEntries } = entries;
+
 /** How often the reader looks at any cell or entry. */
 function looksAt(lines: TextLine[]): number {
-  const { flatten } = cells;
-  const { readEntries } = entries;
   let looks = 0;
   const watch = <Part extends object>(part: Part) =>
     new Proxy(part, {

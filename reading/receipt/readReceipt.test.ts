@@ -151,7 +151,7 @@ test('unclear print is marked unless it adds up', () => {
 
 test.each([
   ['2.B0', '11.95', ['4.00', '2.50 check amount', '11.95']],
-  ['250', '11 95', ['4.00', '2.50 check amount', '11.95 check amount']],
+  ['250', '1195', ['4.00', '2.50 check amount', '11.95 check amount']],
   ['82.50', '11.95', ['4.00', '2.50 check amount', '11.95']],
   [
     '7.85',
@@ -189,4 +189,27 @@ test.each([
   expect(itemsIn(print(`LAWN MOWER    ${amount}`))).toEqual([
     'LAWN MOWER 1250.00',
   ]);
+});
+
+test('a gap in place of a faint point still reads as one', () => {
+  const { items, total } = read('TWINE   4 00F\nSEEDS   2 50F\nTOTAL   6 50');
+  expect([items.map(item => item.amount), total]).toEqual([
+    ['4.00', '2.50'],
+    '6.50',
+  ]);
+});
+
+test('bare numbers that come nowhere near the total are no amounts', () => {
+  expect(read('Mill Lane 4410\nTWINE   400\nTOTAL   4.00').items).toEqual([]);
+});
+
+test('the payment puts an unclear total right', () => {
+  const lines = print('TWINE  4.00\nTOTAL  4.06\nVISA   4.00').map(line => ({
+    ...line,
+    confidence: line.text === '4.06' ? 0.5 : 1,
+  }));
+  expect(readReceipt(lines, SHOPPER)).toMatchObject({
+    total: '4.00',
+    items: [{ check: [] }],
+  });
 });

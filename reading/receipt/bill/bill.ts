@@ -1,9 +1,11 @@
 import { minBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { distance } from 'fastest-levenshtein';
 import type { CurrencyCode } from '../../../types/records';
 import type { Notation } from '../entries/endings';
 import { readEntries, type Entry } from '../entries/entries';
 import { costAt } from '../entries/rates';
+import { isClear } from '../rows/cells';
 import type { Row } from '../rows/rows';
 import { discountsAfter, discountsAmong, type Discount } from './discounts';
 import { findPurchases, isWorkedOut, type Purchase } from './purchases';
@@ -36,12 +38,18 @@ const STILL_TO_COME_OFF: readonly ((discount: Discount) => boolean)[] = [
 
 /** What the goods may come to: each total, with and without its charges. */
 function totalsIn(footer: readonly Entry[]): number[] {
+  const unclear = footer.find(entry => isTotal(entry) && !isClear(entry));
+  // The payment repeats the total, and may have the digit that it lost.
+  const correctsTotal = (amount: number) =>
+    unclear && distance(String(unclear.amount), String(amount)) === 1;
   let charges = 0;
   return footer
     .flatMap(entry => {
       const amount = entry.amount ?? 0;
       charges += entry.role === 'charge' ? amount : 0;
-      return isTotal(entry) && amount > 0 ? [amount, amount - charges] : [];
+      return isTotal(entry) || correctsTotal(amount)
+        ? [amount, amount - charges]
+        : [];
     })
     .filter(total => total > 0);
 }
@@ -90,6 +98,9 @@ function billsFor(
   });
 }
 
+const nearlyAddsUp = ({ total, gap }: Bill): boolean =>
+  total !== null && gap !== null && Math.abs(gap) <= total / 2;
+
 /**
  * Tills differ in how they print amounts, totals and discounts. Of the ways to
  * read the rows, this takes the first that adds up, or else the likeliest.
@@ -102,8 +113,9 @@ export function readBill(
   for (const notation of [WITH_DECIMALS, WITH_MARK, BARE]) {
     // Stray numbers can add up by chance, so a looser notation has to find more.
     const toBeat = likeliest?.purchases.length ?? 0;
-    const isCredible = ({ purchases, total }: Bill) =>
-      purchases.length > toBeat && (notation !== BARE || total !== null);
+    const isCredible = (bill: Bill) =>
+      bill.purchases.length > toBeat &&
+      (notation !== BARE || nearlyAddsUp(bill));
     for (const sections of waysToCut(readEntries(rows, currency, notation))) {
       const bills = billsFor(sections, currency).filter(isCredible);
       const balanced = bills.find(({ gap }) => gap === 0);

@@ -67,16 +67,14 @@ function mend(bill: Bill, wholeGap: number): Audited[] {
       ? [found, narrowed]
       : [[], wholeGap];
 
-  const unclear = bill.purchases.filter(one => !isClear(amountCell(one)));
+  const purchases = [...bill.purchases, ...smudged];
   const misread = minBy(
-    (smudged.length === 1 ? smudged : unclear).filter(one =>
-      couldExplain(gap, one),
+    purchases.filter(
+      one => !isClear(amountCell(one)) && couldExplain(gap, one),
     ),
     one => amountCell(one).confidence,
   );
-  const byRow = new Map(
-    [...bill.purchases, ...smudged].map(one => [one.priced, one]),
-  );
+  const byRow = new Map(purchases.map(one => [one.priced, one]));
   return bill.list
     .flatMap(row => byRow.get(row) ?? [])
     .map(purchase => ({

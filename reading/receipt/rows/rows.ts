@@ -1,6 +1,6 @@
 import { dropRightWhile, partition, sortBy } from 'es-toolkit/array';
 import type { PrintedLine } from '../../print/page';
-import { centreX, enclose, rightOf } from '../../print/rects';
+import { centreX, enclose, gapAcross, rightOf } from '../../print/rects';
 import {
   flatten,
   hasRoomFor,
@@ -24,6 +24,7 @@ export interface Row {
 
 /** It bounds every pattern's work on a row. */
 const LONGEST_ROW = 200;
+const GAP_BEFORE_CENTS = /(?<= {2}[1-9][\d,]{0,5}) {1,2}(?=\d\d[A-Z]?$)/;
 
 function lineUp(cells: readonly Cell[]): Cell[][] {
   const rows: Cell[][] = [];
@@ -44,12 +45,28 @@ export const textOf = (cells: readonly PrintedLine[]): string =>
     .join('  ')
     .slice(0, LONGEST_ROW);
 
+/** Whether a row ends in an amount with a gap where its faint point was. */
+function hasLostPoint(cells: readonly Cell[]): boolean {
+  const [whole, cents] = cells.slice(-2);
+  return (
+    GAP_BEFORE_CENTS.test(textOf(cells)) &&
+    (cents.text.includes(' ') || gapAcross(whole, cents) < cents.height / 2)
+  );
+}
+
 function rowOf(unsorted: readonly Cell[]): Row {
   const sorted = sortBy(unsorted, ['x']);
   // Beyond the amount, unclear print is a pen mark or the table's pattern.
   const cells = sorted.some(isFigure)
     ? dropRightWhile(sorted, cell => !isFigure(cell) && !isClear(cell))
     : sorted;
+  if (hasLostPoint(cells)) {
+    return {
+      cells,
+      text: textOf(cells).replace(GAP_BEFORE_CENTS, '.'),
+      confidence: 0,
+    };
+  }
   const telling = cells.filter(({ text }) => text.length > 3);
   return {
     cells,

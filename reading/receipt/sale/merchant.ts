@@ -35,7 +35,7 @@ const ADDRESS =
   /^\W*\d+\S* .*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|way|lane)\b|^(?:no|lot|unit|jalan|jln)\b|\d{4}|:|ถนน|ซอย/i;
 const HOUSE_NUMBER = /^\d+\w? /;
 const CHATTER =
-  /\b(?:you|your|our|we|us|please|thanks?|welcome|survey|win|chance|feedback|rewards|offers|join|copy)\b|[?@]|www|\.com?\b|ขอบคุณ|ต้อนรับ|^รายการ/i;
+  /\b(?:you|your|our|we|us|please|thanks?|welcome|survey|win|chance|feedback|rewards|offers|join|earn|online|app|copy)\b|[?@]|www|\.com?\b|ขอบคุณ|ต้อนรับ|^รายการ/i;
 
 /** Small print that names the shop, and is easier to read than a logo. */
 const MENTIONS = [
