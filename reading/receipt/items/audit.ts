@@ -22,7 +22,7 @@ interface Audited {
 const SMUDGE = /^(?=.{3,10}$)[^\d:]*(?:\d[^\d:/]*){2,5}$/;
 
 const amountCell = ({ priced: { cells } }: Purchase): PrintedLine =>
-  cells.filter(({ text }) => /\d\d/.test(text)).at(-1) ?? cells[0];
+  cells.filter(({ text }) => /\d.*\d/.test(text)).at(-1) ?? cells[0];
 
 /** Whether one misread digit in an amount would explain the whole gap. */
 const couldExplain = (gap: number, purchase: Purchase): boolean =>
