@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import type { Region } from './engine';
 import { inked, meanScore, SURE } from './glyphs';
 import { readRegion, type Line } from './lines';
 import { upsideDown } from './regions';

@@ -3,6 +3,7 @@ import { clamp, medianBy } from 'es-toolkit/math';
 import type { Region } from '../engine';
 import { findRegions, scaleFor } from '../findRegions';
 import {
+  aspectOf,
   boundsIn,
   cornersOf,
   gapBetween,
@@ -34,7 +35,9 @@ function continues(one: Region, other: Region) {
     Math.abs(top + one.height / 2),
     Math.abs(bottom - one.height / 2),
   );
-  return step < one.height * 0.3 && gapBetween(one, other) < one.height * 0;
+  // A faint decimal point leaves an amount in two short pieces.
+  const reach = aspectOf(one) < 2.5 && aspectOf(other) < 2.5 ? 0.4 : 0;
+  return step < one.height * 0.3 && gapBetween(one, other) < one.height * reach;
 }
 
 /** Joins the pieces of a line, and a line that two bands both hold. */

@@ -104,5 +104,5 @@ export function knownLetters(text: string, shortest: number): number {
   const known = (text.match(KNOWN_WORD) ?? [])
     .filter(word => word.length >= shortest)
     .join('').length;
-  return known > text.replace(/[\d\s.,]/g, '').length / 3 ? known : 0;
+  return known > text.replace(/[\d\s.,]/g, '').length / 5 ? known : 0;
 }
