@@ -8,7 +8,11 @@ const MOST_COLUMNS = 256;
 const NOISE = 4;
 
 /** Whether a band has edges all along it, and hardly any across. */
-async function isStriped(engine: TextEngine, region: Region) {
+async function isStriped(
+  engine: TextEngine,
+  region: Region,
+  mostAcross: number,
+) {
   const width = Math.min(Math.round(ROWS * aspectOf(region)), MOST_COLUMNS);
   const greys = await engine.sample({
     region,
@@ -23,7 +27,7 @@ async function isStriped(engine: TextEngine, region: Region) {
     across += Math.abs(greys[index] - greys[index - width]);
     edges += change > NOISE ? 1 : 0;
   }
-  return across < 0.22 * along && edges > greys.length / 2;
+  return across < mostAcross * along && edges > greys.length / 2;
 }
 
 /** Whether a region is a barcode, or the number under one. */
@@ -38,6 +42,7 @@ export async function isBarcode(
     });
   return (
     aspectOf(region) > 3 &&
-    ((await isStriped(engine, bandAt(0))) || isStriped(engine, bandAt(-0.8)))
+    ((await isStriped(engine, bandAt(0), 0.22)) ||
+      isStriped(engine, bandAt(-0.8), 0.33))
   );
 }

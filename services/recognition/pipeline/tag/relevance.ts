@@ -29,7 +29,10 @@ export function thaiProbes(lines: Line[]): Line[] {
     .filter(
       line =>
         line.region.height > least &&
-        (!latin || /[A-Za-z].*[A-Za-z]/.test(line.text)) &&
+        (!latin ||
+          (/[A-Za-z]{2}/.test(line.text) &&
+            (line.region.width > latin.region.width / 2 ||
+              /[un]/i.test(line.text)))) &&
         suggestsThai(line),
     )
     .slice(0, 3);
@@ -63,7 +66,8 @@ export function matters(region: Region, lines: Line[]): boolean {
   const mayBeSize =
     lacksSize &&
     aspect > 0.9 &&
-    (wording.some(line => isNear(line, 0.5)) || (aspect < 4 && height > 0.55));
+    height > 0.35 &&
+    (wording.some(line => isNear(line, 0.5)) || (aspect < 3.2 && height > 0.6));
   const mayQualifyPrice =
     isNear(price, 0.5) &&
     region.height > 0.2 * price.region.height &&

@@ -19,7 +19,7 @@ const looksThai = (word: string) =>
 
 function scoreNeeded(part: string) {
   if (looksThai(part)) {
-    return /u.*u/i.test(part) ? Infinity : 0.99;
+    return /u.*u/i.test(part) ? Infinity : 0.97;
   }
   return /[a-z]{5}/.test(part) ? 0.82 : 0.92;
 }
@@ -60,7 +60,7 @@ export function suggestsThai(line: Line): boolean {
   return (
     mayBeThai(line) &&
     (others.join('').length >= 1.5 * latin.length ||
-      others.filter(looksThai).join('').length > 2)
+      others.filter(looksThai).join('').length > Math.max(2, latin.length / 3))
   );
 }
 
