@@ -6,6 +6,7 @@ import type { PackageSize } from '../../types/records';
 import { gapBetween } from '../print/rects';
 import { isByMeasure, type Price } from './prices';
 import type { Tag } from './tag';
+import { isUnclear } from './tagLines';
 
 /** What is in the pack that a tag prices. */
 export interface Pack {
@@ -35,7 +36,8 @@ export function printedPacks(tag: Tag, name: Rect): Pack[] {
   const printed = [...tag.lines]
     .sort((a, b) => gapBetween(a, name) - gapBetween(b, name))
     .flatMap(line => {
-      const contested = gapBetween(line, name) > SIZE_REACH * line.height;
+      const contested =
+        isUnclear(line) || gapBetween(line, name) > SIZE_REACH * line.height;
       return line.sizes.map(size => ({ ...size, line, contested }));
     })
     .slice(0, MOST_SIZES);

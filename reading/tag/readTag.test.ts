@@ -315,6 +315,18 @@ describe('what the price buys', () => {
     });
   });
 
+  test('a size that the engine is unsure of is marked', () => {
+    const lines = [
+      at('Soup', 0, 0),
+      { ...at('400 g', 0, 24), confidence: 0.5 },
+      at('€2.10', 0, 50, 80),
+    ];
+    expect(read(lines)).toMatchObject({
+      size: size(400, 'g'),
+      check: ['size'],
+    });
+  });
+
   test('a single price comes before a multi-buy', () => {
     expect(read(stack('Soup', '^3 for £2.00', 'or 85p each'))).toMatchObject({
       amount: '0.85',
