@@ -2,8 +2,8 @@ import type { TextLine } from '../../../types/recognition';
 import { meanScore } from './glyphs';
 import type { Line } from './lines';
 import { grown, holds, toBox } from './regions';
-import type { Scan } from './scan';
 import { repaired } from './repairs';
+import type { Scan } from './scan';
 import { asThai } from './thai/readThai';
 import { mayBeThai } from './thai/script';
 

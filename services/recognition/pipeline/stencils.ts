@@ -36,6 +36,7 @@ function standardised(grid: number[]) {
   return centred.map(cell => cell / length);
 }
 
+// `npm run stencils` draws them from fonts.
 const STENCILS = Object.entries(drawn).flatMap(([text, grids]) =>
   grids.map(grid => ({ text, cells: standardised([...grid].map(Number)) })),
 );

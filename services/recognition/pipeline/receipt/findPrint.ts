@@ -1,5 +1,4 @@
-import { range } from 'es-toolkit/math';
-import { clamp, medianBy } from 'es-toolkit/math';
+import { clamp, medianBy, range } from 'es-toolkit/math';
 import type { Region } from '../engine';
 import { findRegions, scaleFor } from '../findRegions';
 import {
@@ -16,7 +15,7 @@ import {
 import type { Scan } from '../scan';
 
 /** In the detector's pixels. */
-const GLANCE = { pixels: 250_000, shortSide: 256 };
+const GLANCE = { pixels: 250_000, shortSide: 256, longSide: 6000 };
 const CLOSE = {
   lineHeight: 38,
   narrowest: 640,
@@ -66,12 +65,13 @@ export async function findPrint(
   { engine, report }: Scan,
   photo: Region,
 ): Promise<Region[]> {
+  const [short, long] = [photo.width, photo.height].sort((a, b) => a - b);
   const glance = await findRegions(
     engine,
     photo,
     Math.max(
       scaleFor(photo, GLANCE.pixels),
-      GLANCE.shortSide / Math.min(photo.width, photo.height),
+      Math.min(GLANCE.shortSide / short, GLANCE.longSide / long),
     ),
   );
   if (glance.length === 0) {
@@ -83,7 +83,7 @@ export async function findPrint(
   const area = grown(print, 2 * lineHeight, 4 * lineHeight);
   const scale = clamp(
     CLOSE.lineHeight / lineHeight,
-    CLOSE.narrowest / area.width,
+    Math.min(CLOSE.narrowest / area.width, 3),
     CLOSE.widest / area.width,
   );
 

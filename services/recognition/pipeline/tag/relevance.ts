@@ -21,21 +21,16 @@ export const isCovered = (region: Region, lines: Line[]): boolean =>
     );
   });
 
-/** The lines worth trying as Thai: those about as large as any clear Latin. */
+/** The few lines worth trying as Thai. Beside clear Latin, those that rival it. */
 export function thaiProbes(lines: Line[]): Line[] {
   const latin = lines.find(line => isWording(line) && !suggestsThai(line));
-  const least = 0.85 * (latin?.region.height ?? 0);
-  return lines
-    .filter(
-      line =>
-        line.region.height > least &&
-        (!latin ||
-          (/[A-Za-z]{2}/.test(line.text) &&
-            (line.region.width > latin.region.width / 2 ||
-              /[un]/i.test(line.text)))) &&
-        suggestsThai(line),
-    )
-    .slice(0, 3);
+  const rivalsLatin = ({ text, region }: Line) =>
+    !latin ||
+    (/[A-Za-z]{2}/.test(text) &&
+      region.height > 0.85 * latin.region.height &&
+      // A lone บาท is short, and reads as "unn".
+      (region.width > latin.region.width / 2 || /[un]/i.test(text)));
+  return lines.filter(rivalsLatin).filter(suggestsThai).slice(0, 3);
 }
 
 /** Whether a region could still matter, given the lines read so far. */
@@ -48,6 +43,7 @@ export function matters(region: Region, lines: Line[]): boolean {
   }
   const isNear = (line: Line, reach: number) =>
     gapBetween(line.region, region) < reach * line.region.height;
+  // `height` is measured in names, and `drop` in prices below the price.
   const height = region.height / name.region.height;
   const aspect = aspectOf(region);
   const drop = offsetOf(region, price.region).y / price.region.height;

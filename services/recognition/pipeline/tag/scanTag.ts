@@ -70,34 +70,42 @@ async function readWhatMatters(scan: Scan, area: Region, found: Region[]) {
   return lines;
 }
 
-/** Reads a tag from its largest print down, as far as the print matters. */
-export async function scanTag(scan: Scan, photo: Region): Promise<TextLine[]> {
-  let { area, regions } = await findLevel(scan, photo);
-  let lines = await readWhatMatters(stageOf(scan, 0.3, 0.7), area, regions);
-  const sample = orderBy(regions, ['width'], ['desc']).slice(0, 4);
-  if (!lines.some(isUpright) && (await isUpsideDown(scan, sample))) {
-    area = upsideDown(area);
-    lines = await readWhatMatters(
-      stageOf(scan, 0.7, 0.8),
-      area,
-      regions.map(upsideDown),
-    );
-  }
+/** Looks from afar for a price that the lines lack. */
+async function withPrice(scan: Scan, area: Region, read: Line[]) {
+  const scale = scaleFor(area, FAR_LOOK);
+  let lines = read;
   for (const levels of [AS_TAKEN, BRIGHTENED]) {
-    if (!showsPrice(lines)) {
-      const far = await tallestFirst(
-        scan.engine,
-        area,
-        scaleFor(photo, FAR_LOOK),
-        levels,
-      );
-      for (const region of far.slice(0, 2)) {
-        lines = isCovered(region, lines)
-          ? lines
-          : await withRegion(scan, lines, region);
+    const far = showsPrice(lines)
+      ? []
+      : await tallestFirst(scan.engine, area, scale, levels);
+    for (const region of far.slice(0, 2)) {
+      if (!isCovered(region, lines)) {
+        lines = await withRegion(scan, lines, region);
       }
     }
   }
+  return lines;
+}
+
+async function readUpright(scan: Scan, photo: Region) {
+  const { area, regions } = await findLevel(scan, photo);
+  const lines = await readWhatMatters(stageOf(scan, 0.4, 0.9), area, regions);
+  const sample = orderBy(regions, ['width'], ['desc']).slice(0, 4);
+  if (lines.some(isUpright) || !(await isUpsideDown(scan, sample))) {
+    return withPrice(scan, area, lines);
+  }
+  const turned = upsideDown(area);
+  const reread = await readWhatMatters(
+    stageOf(scan, 0.9, 1),
+    turned,
+    regions.map(upsideDown),
+  );
+  return withPrice(scan, turned, reread);
+}
+
+/** Reads a tag from its largest print down, as far as the print matters. */
+export async function scanTag(scan: Scan, photo: Region): Promise<TextLine[]> {
+  const lines = await readUpright(stageOf(scan, 0, 0.8), photo);
   const hasThai = await showsThai(scan, thaiProbes(lines), THAI_LETTERS);
   return finish(stageOf(scan, 0.8, 1), lines, hasThai);
 }

@@ -1,14 +1,15 @@
 import type { Crop } from '../engine';
-import { inked, textOf, type Glyph } from '../glyphs';
+import type { Glyph } from '../glyphs';
 import { lineOf, readCrop, type Line } from '../lines';
 import { grown, partOf, type Bounds } from '../regions';
 import type { Scan } from '../scan';
 import { heightOf, shapesIn } from '../shapes';
 import { withSigns } from '../signs';
+import { settleTwins } from '../twins';
 import { around, splitPrice } from './splitPrice';
 
 const WHOLE = /^.*\d(?=\W*$)/;
-const CENTS = /^\D?\d\d\D?$/;
+const CENTS = /^[^\dOo]? ?[\dOo] ?[\dOo] ?[^\dOo]?$/;
 const POINT: Glyph = { text: '.', score: 1, at: 0.5, candidates: [] };
 
 async function findParts({ engine }: Scan, { region, levels }: Crop) {
@@ -48,12 +49,8 @@ export async function readSmallCents(
   });
   async function read(bounds: Bounds, pattern: RegExp) {
     const line = await withSigns(scan, await readCrop(scan, cropAt(bounds)));
-    const glyphs = inked(line.glyphs).map(glyph => ({
-      ...glyph,
-      text: glyph.text.replace(/o/i, '0'),
-    }));
-    const match = pattern.exec(textOf(glyphs));
-    return match && glyphs.slice(0, match[0].length);
+    const match = pattern.exec(line.text);
+    return match && line.glyphs.slice(0, match[0].length);
   }
 
   // A small currency sign may stand before the large digits.
@@ -65,13 +62,18 @@ export async function readSmallCents(
   const cents = await read(parts.cents, CENTS);
   const whole =
     cents && ((await read(signed, WHOLE)) ?? (await read(parts.whole, WHOLE)));
-  return (
-    whole &&
-    lineOf(cropAt(around([signed, parts.cents])), [
-      ...whole,
-      POINT,
-      ...cents.filter(({ text }) => /\d/.test(text)),
-      ...cents.filter(({ text }) => /[€£฿]/.test(text)),
-    ])
-  );
+  if (!cents || !whole) {
+    return null;
+  }
+  const isDigit = (glyph?: Glyph) => /[\dOo]/.test(glyph?.text ?? '');
+  const glyphs = [
+    ...whole.filter(
+      ({ text }, at) =>
+        text !== ' ' || !isDigit(whole[at - 1]) || !isDigit(whole[at + 1]),
+    ),
+    POINT,
+    ...cents.filter(isDigit),
+    ...cents.filter(({ text }) => /[€£฿]/.test(text)),
+  ];
+  return lineOf(cropAt(around([signed, parts.cents])), settleTwins(glyphs));
 }

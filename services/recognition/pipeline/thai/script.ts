@@ -18,6 +18,7 @@ const looksThai = (word: string) =>
   (word.match(LOOKALIKES) ?? []).length > 0.7 * word.length;
 
 function scoreNeeded(part: string) {
+  // น and บ both read as u, and few Latin words hold two.
   if (looksThai(part)) {
     return /u.*u/i.test(part) ? Infinity : 0.97;
   }

@@ -24,6 +24,7 @@ const COST = {
   knownLetter: -0.4,
   wrongLetter: 0.85,
   wrongMarks: 0.55,
+  lostMarks: 0.65,
   extraLetter: 0.65,
 };
 
@@ -46,6 +47,15 @@ interface Spelling {
   cost: number;
 }
 
+function costOfMending(read: string, meant: string) {
+  const letter = 'ไใโ'.includes(read[0]) ? COST.wrongMarks : COST.wrongLetter;
+  const marks = read.length === 1 ? COST.lostMarks : COST.wrongMarks;
+  return (
+    (read[0] === meant[0] ? 0 : letter) +
+    (read.slice(1) === meant.slice(1) ? 0 : marks)
+  );
+}
+
 /** The cost of reading a word at `start`, and where it would end. */
 function fit(word: string[], clusters: string[], start: number) {
   let cost = COST.word + COST.knownLetter * word.length;
@@ -60,12 +70,7 @@ function fit(word: string[], clusters: string[], start: number) {
       cost += COST.extraLetter;
       end++;
     }
-    const read = clusters[end++];
-    const letterCost = 'ไใโ'.includes(letter)
-      ? COST.wrongMarks
-      : COST.wrongLetter;
-    cost += read[0] === letter ? 0 : letterCost;
-    cost += read.slice(1) === meant.slice(1) ? 0 : COST.wrongMarks;
+    cost += costOfMending(clusters[end++], meant);
   }
   return { cost, end };
 }

@@ -24,6 +24,7 @@ const tidied = (text: string) =>
     .replace(/([\u0e48-\u0e4b])[\u0e48-\u0e4b]+/g, '$1')
     // Tesseract drops the ring of ำ under a tone mark.
     .replace(/(?<!ห)น้า/g, 'น้ำ')
+    // A Thai zero with no other Thai digit is an Arabic one.
     .replace(/(?<=(?:\d|(?<![๐-๙.,/:]))๐*)๐(?!๐*[.,]?[๑-๙])/g, '0')
     // Specks at the ends come back as punctuation.
     .replace(/^(?:[ฯๆ]|[^\p{L}\p{N}(@])+|[^\p{L}\p{M}\p{N}).%]+$/gu, '')
