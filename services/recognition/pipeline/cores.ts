@@ -10,7 +10,7 @@ const FEWEST_PIXELS = 10;
 const LEAST_FILL = 0.55;
 
 /** The middle of a line, which is all that the detector marks. */
-export interface Core {
+interface Core {
   outline: Point[];
   /** Along the core's longest axis. */
   region: Region;
