@@ -17,5 +17,11 @@ export const LICENCES = [
     by: 'The Tesseract OCR project',
     licence: APACHE,
   },
+  { work: 'Tesseract4Android (Android)', by: 'Adaptech', licence: APACHE },
+  {
+    work: 'Digit and sign shapes from Oswald and Sarabun',
+    by: 'Their project authors',
+    licence: OFL,
+  },
   { work: 'ONNX Runtime (Android)', by: 'Microsoft', licence: 'MIT License' },
 ] as const;
