@@ -11,7 +11,7 @@ const TARGET = path.join(
   '../../services/recognition/pipeline/stencils.json',
 );
 
-const SIGNS_AND_RIVALS = '£€฿¢$(0124689';
+const SIGNS_AND_RIVALS = '£€฿¢$(0123456789';
 const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙/';
 const FAMILIES = {
   Inter: SIGNS_AND_RIVALS,

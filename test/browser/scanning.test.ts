@@ -1,5 +1,7 @@
 import { Buffer } from 'node:buffer';
 import sharp from 'sharp';
+import { drawReceipt } from '../../dev/samples/draw';
+import { photograph } from '../../dev/samples/photograph';
 import { samplePhoto, servePreview } from './preview';
 
 const { openApp } = servePreview();
@@ -94,6 +96,29 @@ test.each([
   expect(await shopper.page.evaluate('scratch.size')).toBe(0);
   await shopper.tap('Back');
   await shopper.sees('No prices yet.');
+});
+
+test('amounts in Thai digits are not taken for the Arabic ones they resemble', async () => {
+  const drawing = drawReceipt({
+    merchant: 'ร้านบ้านสวน',
+    heading: ['๒๔/๑๑/๒๕๖๙'],
+    items: [
+      ['นมสด', '๖๐.๐๐'],
+      ['น้ำปลา', '๑๕.๐๐'],
+      ['ไข่ไก่', '50.00'],
+    ],
+    totals: [],
+    farewell: 'ขอบคุณค่ะ',
+  });
+  const shopper = await openApp();
+  await shopper.scan('receipt', await photograph(drawing));
+  await shopper.sees('Select all');
+  const rows = await shopper.page.getByRole('checkbox').allTextContents();
+  expect(rows.join(' ').match(/\d+\.\d\d/g)).toEqual([
+    '60.00',
+    '15.00',
+    '50.00',
+  ]);
 });
 
 test('the webcam can be the camera', async () => {

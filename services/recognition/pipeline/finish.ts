@@ -4,6 +4,7 @@ import type { Line } from './lines';
 import { grown, holds, toBox } from './regions';
 import { repaired } from './repairs';
 import type { Scan } from './scan';
+import { hasThaiNumber, inItsOwnDigits } from './thai/digits';
 import { asThai } from './thai/readThai';
 import { mayBeThai } from './thai/script';
 
@@ -34,6 +35,11 @@ export async function finish(
   for (const line of latin) {
     lines.push(hasThai && mayBeThai(line) ? await asThai(scan, line) : line);
     scan.report(lines.length / latin.length);
+  }
+  if (lines.some(hasThaiNumber)) {
+    for (const [index, line] of lines.entries()) {
+      lines[index] = await inItsOwnDigits(scan, line);
+    }
   }
   return lines
     .filter(line =>

@@ -2,15 +2,13 @@ import { confidenceOf, meanScore, textOf, type Glyph } from '../glyphs';
 import type { Line } from '../lines';
 import { aspectOf, grown, partOf } from '../regions';
 import type { Scan } from '../scan';
-import { withThaiDigits } from './digits';
+import { UNCONFIRMED, withThaiDigits } from './digits';
 import { latinParts, suggestsThai } from './script';
 import { knownLetters } from './spelling';
 import { readViews } from './views';
 
 /** Two letters, a unit of one, or a number in Thai digits. */
 const THAI_WORDING = /[ก-๎]{2}|\d ?[กลบ]\.?$|^[๐-๙.,/: ]+$/;
-/** Digits that only Tesseract or the stencils saw are always to be checked. */
-const UNCONFIRMED = 0.7;
 
 /** Keeps the Latin parts of a line, and reads what lies between them. */
 async function readBetween(
