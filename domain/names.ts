@@ -8,7 +8,7 @@ export type NameProblem = 'missing' | 'tooLong';
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
 /** Joins the Thai vowels ำ and แ where they were typed or read in two parts. */
-export const joinThaiVowels = (text: string): string =>
+const joinThaiVowels = (text: string): string =>
   text.replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1ำ').replace(/เเ/g, 'แ');
 
 /** A name as it is stored. */

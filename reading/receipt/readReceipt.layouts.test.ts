@@ -1,4 +1,4 @@
-import { testReceipts } from './tillRoll.test.helper';
+import { testReceipts } from '../../test/tillRoll';
 
 testReceipts([
   [

@@ -6,7 +6,7 @@ import type { TextLine } from '../../types/recognition';
 import * as entries from './entries/entries';
 import { readReceipt } from './readReceipt';
 import * as cells from './rows/cells';
-import { CUTS, print, SHOPPER, turn } from './tillRoll.test.helper';
+import { CUTS, print, SHOPPER, turn } from '../../test/tillRoll';
 
 interface Bought {
   name: string;

@@ -8,7 +8,7 @@ import {
   SHOPPER,
   summary,
   turn,
-} from './tillRoll.test.helper';
+} from '../../test/tillRoll';
 
 const RECEIPT = `Corner Mart
 21/03/2026 09:14

@@ -1,6 +1,6 @@
-import type { ReadingContext, ReceiptItem } from '../../types/guesses';
-import type { TextLine } from '../../types/recognition';
-import { readReceipt } from './readReceipt';
+import type { ReadingContext, ReceiptItem } from '../types/guesses';
+import type { TextLine } from '../types/recognition';
+import { readReceipt } from '../reading/receipt/readReceipt';
 
 export const LETTER = { width: 12, height: 20 };
 export const ROW_PITCH = 24;
