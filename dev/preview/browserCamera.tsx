@@ -5,15 +5,13 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { guideRegion } from '../../services/camera/guideRegion';
+import { guideRegion, WHOLE_VIEW } from '../../services/camera/guideRegion';
 import { percent } from '../../styles/captureStyles';
 import type { Camera, ViewfinderProps } from '../../types/camera';
 import type { Rect } from '../../types/geometry';
 import { SAMPLE_DRAWINGS } from '../samples/drawings';
 import { cutOut, loadPicture } from './browserPhotos';
 import { pointLensAt, sampleAddress, useLens } from './lens';
-
-const WHOLE_VIEW = { x: 0, y: 0, width: 1, height: 1 };
 
 async function photographPicture(address: string) {
   const picture = await loadPicture(address);

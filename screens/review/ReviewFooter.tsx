@@ -5,7 +5,11 @@ import { WideButton } from '../../components/buttons/WideButton';
 import { Callout } from '../../components/Callout';
 import { PageHeight } from '../../components/Page';
 import { useAttempt } from '../../hooks/useAttempt';
-import type { ReviewRun } from '../../store/capture/state';
+import {
+  currentTask,
+  isThroughReceipt,
+  type ReviewRun,
+} from '../../store/capture/state';
 import { useStores } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
 import { useReviewStyles } from '../../styles/reviewStyles';
@@ -47,7 +51,7 @@ export function ReviewFooter({ run, onSave }: Props): ReactElement {
         contentContainerStyle={styles.verdict}
       >
         {failed && <Callout kind="failure">{t('common.saveFailed')}</Callout>}
-        <LiveVerdict priceId={run.tasks[run.position].id} />
+        <LiveVerdict priceId={currentTask(run).id} />
       </ScrollView>
       {stacked && save}
       <View style={layout.row}>
@@ -67,7 +71,7 @@ export function ReviewFooter({ run, onSave }: Props): ReactElement {
             }
           />
         )}
-        {run.source === 'receipt' && !editing && (
+        {isThroughReceipt(run) && (
           <WideButton
             inRow
             kind="plain"

@@ -5,7 +5,7 @@ import { currentDay } from '../../domain/days';
 import { useTapPause } from '../../hooks/tapPause';
 import type { Draft } from '../../review/draft';
 import { confirm } from '../../review/validation';
-import type { ReviewRun } from '../../store/capture/state';
+import { currentTask, type ReviewRun } from '../../store/capture/state';
 import { useStores } from '../../store/context';
 import { layout } from '../../styles/layoutStyles';
 import { useReviewStyles } from '../../styles/reviewStyles';
@@ -37,7 +37,7 @@ const ROWS = [
 export function ReviewForm({ run }: { run: ReviewRun }): ReactElement {
   const styles = useReviewStyles();
   const { capture } = useStores();
-  const task = run.tasks[run.position];
+  const task = currentTask(run);
   const [start] = useState(() => capture.store.getState().typed ?? task.draft);
   const form = useDraftForm(start, draft =>
     confirm(draft, { today: currentDay(), savedOn: run.editing?.observedOn }),

@@ -6,7 +6,11 @@ import { PageHeader } from '../../components/PageHeader';
 import { LabelChip } from '../../components/prices/LabelChip';
 import { Words } from '../../components/Words';
 import { judgeSaved } from '../../domain/verdict';
-import type { ReviewRun } from '../../store/capture/state';
+import {
+  currentTask,
+  isThroughReceipt,
+  type ReviewRun,
+} from '../../store/capture/state';
 import { useHistory } from '../../store/context';
 import { findSaved } from '../../store/history/selectors';
 import { layout } from '../../styles/layoutStyles';
@@ -26,7 +30,7 @@ export function ReviewHeader({ run }: { run: ReviewRun }): ReactElement {
         title={t(`review.title.${editing ? 'edit' : source}`)}
         subtitle={t(editing ? 'review.subtitleEdit' : 'review.subtitle')}
       >
-        {source === 'receipt' && !editing && (
+        {isThroughReceipt(run) && (
           <Words kind="strong" colour="primary" style={styles.position}>
             {t('review.position', {
               position: position + 1,
@@ -50,7 +54,7 @@ export function ReviewHeader({ run }: { run: ReviewRun }): ReactElement {
       )}
       <CropPreview
         isLine={source === 'receipt'}
-        isExpected={tasks[position].box !== undefined}
+        isExpected={currentTask(run).box !== undefined}
       />
     </>
   );

@@ -13,10 +13,9 @@ import {
   type CameraRef,
 } from 'react-native-vision-camera';
 import type { ViewfinderProps } from '../../types/camera';
-import type { Extent, Rect } from '../../types/geometry';
+import type { Extent } from '../../types/geometry';
+import { WHOLE_VIEW } from './guideRegion';
 import { takePhoto } from './takePhoto';
-
-const WHOLE_VIEW: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 export function Viewfinder({
   ref,

@@ -1,6 +1,8 @@
 import type { Extent, Rect } from '../../types/geometry';
 import { pixelsWithin } from '../photos/pixelsWithin';
 
+export const WHOLE_VIEW: Rect = { x: 0, y: 0, width: 1, height: 1 };
+
 /**
  * The pixels of a photo that lay under `guide`, which is in shares of the view.
  * The preview covers the view, so the view shows only the photo's middle.

@@ -7,6 +7,7 @@ import type { Observation, Source } from '../../types/records';
 import { newId } from '../history/changes';
 import type { History } from '../history/createHistory';
 import {
+  currentTask,
   IDLE,
   type CaptureState,
   type ReviewRun,
@@ -50,7 +51,7 @@ export function createReviewing(
   /** The form opens at once, and its picture follows. A price needs no picture. */
   async function show(run: ReviewRun) {
     const { photo } = store.getState();
-    const { box } = run.tasks[run.position];
+    const { box } = currentTask(run);
     const kept = run.editing?.sourceImageUri;
     store.setState({ run, typed: null, cropUri: null });
     replaceCrop(
@@ -94,7 +95,7 @@ export function createReviewing(
 
     async save(task, entry) {
       const run = waitingRun();
-      if (run?.tasks[run.position] !== task) {
+      if (!run || currentTask(run) !== task) {
         return;
       }
       saving = true;

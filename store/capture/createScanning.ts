@@ -11,6 +11,7 @@ import type { Photo } from '../../types/photos';
 import type { RecognizeOptions, TextLine } from '../../types/recognition';
 import type { Services } from '../../types/services';
 import type { History } from '../history/createHistory';
+import { ownCurrencies } from '../history/selectors';
 import type { Reviewing } from './createReviewing';
 import type { CaptureState } from './state';
 
@@ -34,8 +35,8 @@ export function createScanning(
   { recognizer, photos }: Pick<Services, 'recognizer' | 'photos'>,
 ): Scan {
   function context(): ReadingContext {
-    const { lastCurrency, defaultCurrency } = history.store.getState().settings;
-    return { today: currentDay(), currencies: [lastCurrency, defaultCurrency] };
+    const { settings } = history.store.getState();
+    return { today: currentDay(), currencies: ownCurrencies(settings) };
   }
 
   function reviewTag(

@@ -25,6 +25,13 @@ export interface ReviewRun {
   over: boolean;
 }
 
+export const currentTask = (run: ReviewRun): ReviewTask =>
+  run.tasks[run.position];
+
+/** False for an edit, even of a price that once came from a receipt. */
+export const isThroughReceipt = (run: ReviewRun | null): boolean =>
+  run?.source === 'receipt' && !run.editing;
+
 /** A capture in progress. None of it is ever stored. */
 export interface CaptureState {
   photo: Photo | null;

@@ -4,7 +4,12 @@ import { suggest } from '../../domain/search';
 import type { Background } from '../../review/assessment';
 import { draftOfSaved, type Draft, type DraftFields } from '../../review/draft';
 import type { MerchantUse, ProductHistory } from '../../types/history';
-import type { CurrencyCode, Id, Observation } from '../../types/records';
+import type {
+  CurrencyCode,
+  Id,
+  Observation,
+  Settings,
+} from '../../types/records';
 import type { HistoryState } from './createMirror';
 
 const NONE: readonly Observation[] = [];
@@ -28,12 +33,15 @@ export const draftFor = (
     merchant: merchants.get(observation.merchantId)?.name ?? '',
   });
 
-/** The last one, the default, then all others that have a price. */
+export const ownCurrencies = (settings: Settings): CurrencyCode[] =>
+  uniq([settings.lastCurrency, settings.defaultCurrency]);
+
+/** The shopper's own, then all others that have a price. */
 export function usedCurrencies({
   settings,
   products,
 }: HistoryState): CurrencyCode[] {
-  const used = new Set([settings.lastCurrency, settings.defaultCurrency]);
+  const used = new Set(ownCurrencies(settings));
   products.ordered.forEach(({ observations }) =>
     observations.forEach(({ currency }) => used.add(currency)),
   );

@@ -1,17 +1,17 @@
-import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { ChipRow } from '../../../components/buttons/ChipRow';
 import { CurrencyPicker } from '../../../components/forms/CurrencyPicker';
 import { useHistory } from '../../../store/context';
-import { usedCurrencies } from '../../../store/history/selectors';
+import {
+  ownCurrencies,
+  usedCurrencies,
+} from '../../../store/history/selectors';
 import { useDraftField } from './useDraftField';
 
 export function CurrencyField(): ReactElement {
   const history = useHistory();
-  const { lastCurrency, defaultCurrency } = history.settings;
   const { onChangeText: choose, ...field } = useDraftField('currency');
-  const offered =
-    field.value === '' ? uniq([lastCurrency, defaultCurrency]) : [];
+  const offered = field.value === '' ? ownCurrencies(history.settings) : [];
   return (
     <>
       <CurrencyPicker

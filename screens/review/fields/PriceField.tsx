@@ -7,6 +7,7 @@ import { TextBox } from '../../../components/forms/TextBox';
 import { showPack } from '../../../components/prices/wording';
 import { showAmount } from '../../../domain/money';
 import { offerFields } from '../../../review/draft';
+import { currentTask } from '../../../store/capture/state';
 import { useCapture } from '../../../store/context';
 import { CurrencyField } from './CurrencyField';
 import {
@@ -46,7 +47,7 @@ function AmountChips() {
   const price = useDraftValue('price');
   const currency = useDraftValue('currency');
   const last = useKnownProduct()?.latest;
-  const task = useCapture(({ run }) => run?.tasks[run.position]);
+  const task = useCapture(({ run }) => run && currentTask(run));
   const onTag = task?.otherAmounts
     ? compact([task.draft.price, ...task.otherAmounts])
     : [];

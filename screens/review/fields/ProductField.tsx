@@ -10,6 +10,7 @@ import { showSize } from '../../../components/prices/wording';
 import { lastPackOf } from '../../../domain/figures';
 import { suggest } from '../../../domain/search';
 import { sizeFields } from '../../../review/draft';
+import { isThroughReceipt } from '../../../store/capture/state';
 import { useCapture, useHistory } from '../../../store/context';
 import type { ProductHistory } from '../../../types/history';
 import {
@@ -33,9 +34,7 @@ export function ProductField(): ReactElement {
   );
 
   // Receipts seldom print a size, so there a product comes with its last one.
-  const isReceiptLine = useCapture(
-    ({ run }) => run?.source === 'receipt' && !run.editing,
-  );
+  const isReceiptLine = useCapture(({ run }) => isThroughReceipt(run));
   const offersSize = useDraftValue('size') === '' && isReceiptLine;
 
   function chipFor({ name, observations }: ProductHistory): Chip {
